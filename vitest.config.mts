@@ -7,6 +7,8 @@ const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 export default defineConfig({
   resolve: { alias: { '@shared': folder('./shared'), '@': folder('.') } },
   test: {
+    // Worker threads inherit this, and so can load their TypeScript sources.
+    execArgv: ['--require', 'tsx/cjs'],
     projects: [
       { extends: true, test: { name: 'unit', include: ['test/unit/**/*.test.ts'], testTimeout: 60_000 } },
       {

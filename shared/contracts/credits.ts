@@ -14,7 +14,7 @@ const ledgerRowSchema = z.object({
 });
 export type LedgerRow = z.infer<typeof ledgerRowSchema>;
 
-export const creditsQuerySchema = z.object({ cursor: z.string().max(200).optional() });
+export const creditsQuerySchema = z.object({ cursor: idField.optional() });
 
 export const creditsSchema = z.object({
   balance: z.int(),

@@ -1,0 +1,50 @@
+import { userInfo } from 'node:os';
+
+import { escapeIdentifier } from 'pg';
+
+import { readSettings, settingsSchema, SetupError } from '@/server/config';
+import { connectOnce } from '@/server/db/connect';
+import { sqlState } from '@/server/db/errors';
+
+const NO_SUCH_DATABASE = '3D000';
+const NOT_ALLOWED = '42501';
+
+export function devDatabaseUrl(): string {
+  const { DATABASE_URL } = readSettings(settingsSchema.pick({ DATABASE_URL: true }).partial());
+  return DATABASE_URL ?? `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432/layluna_dev`;
+}
+
+/** The same server and role, another database. */
+export function siblingDatabaseUrl(url: string, name: string): string {
+  return Object.assign(new URL(url), { pathname: name }).href;
+}
+
+async function administer(url: string, statement: (database: string) => string): Promise<void> {
+  const database = escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+  const client = await connectOnce(siblingDatabaseUrl(url, 'postgres'));
+  try {
+    await client.query(statement(database));
+  } catch (error) {
+    if (sqlState(error) !== NOT_ALLOWED) throw error;
+    throw new SetupError(
+      `Cannot create the database ${database}. Set DATABASE_URL to a role that has CREATEDB.`,
+    );
+  } finally {
+    await client.end();
+  }
+}
+
+export const createDatabase = (url: string) =>
+  administer(url, (database) => `create database ${database} template template0 encoding 'UTF8'`);
+
+export const dropDatabase = (url: string) =>
+  administer(url, (database) => `drop database if exists ${database} with (force)`);
+
+export async function createDatabaseIfMissing(url: string): Promise<void> {
+  try {
+    await (await connectOnce(url)).end();
+  } catch (error) {
+    if (!(error instanceof SetupError && sqlState(error.cause) === NO_SUCH_DATABASE)) throw error;
+    await createDatabase(url);
+  }
+}

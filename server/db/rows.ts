@@ -1,0 +1,4 @@
+export const withIsoCreatedAt = <Row extends { createdAt: Date }>({ createdAt, ...rest }: Row) => ({
+  ...rest,
+  createdAt: createdAt.toISOString(),
+});
