@@ -1,0 +1,126 @@
+import { useRef, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+
+import { TOUCH_TARGET } from '@/constants/layout';
+import { useTheme } from '@/lib/theme/theme';
+
+import { LeftToRight } from './left-to-right';
+import { ProgressBar } from './progress';
+
+const THUMB = 18;
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const STEPS: Partial<Record<string, number>> = {
+  increment: 1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  decrement: -1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+};
+
+interface SliderProps {
+  label: string;
+  value: number;
+  min?: number;
+  max: number;
+  /** How far a screen reader's swipe or an arrow key moves it. */
+  step: number;
+  valueText?: string;
+  /** At every move. */
+  onChange?: (value: number) => void;
+  /** When the finger lifts. */
+  onCommit?: (value: number) => void;
+  disabled?: boolean;
+}
+
+export function Slider({
+  label,
+  value,
+  min = 0,
+  max,
+  step,
+  valueText,
+  onChange,
+  onCommit,
+  disabled,
+}: SliderProps) {
+  const { colors } = useTheme();
+  const track = useRef({ pageX: 0, width: 1 });
+  const [dragged, setDragged] = useState<number>();
+
+  const within = (wanted: number) => Math.min(max, Math.max(min, wanted));
+  const fraction = max > min ? (within(dragged ?? value) - min) / (max - min) : 0;
+  const valueAt = ({ nativeEvent }: GestureResponderEvent) =>
+    within(min + ((nativeEvent.pageX - track.current.pageX) / track.current.width) * (max - min));
+
+  function drag(event: GestureResponderEvent) {
+    setDragged(valueAt(event));
+    onChange?.(valueAt(event));
+  }
+
+  function commit(chosen: number) {
+    onCommit?.(chosen);
+    setDragged(undefined);
+  }
+
+  function nudge(command: string) {
+    const steps = STEPS[command];
+    if (!steps || disabled) return;
+    const next = within(value + steps * step);
+    onChange?.(next);
+    commit(next);
+  }
+
+  return (
+    <LeftToRight
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={label}
+      aria-disabled={disabled}
+      // Phones take only whole numbers here.
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(fraction * 100)}
+      aria-valuetext={valueText}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName)}
+      {...{ onKeyDown: ({ nativeEvent }: { nativeEvent: { key: string } }) => nudge(nativeEvent.key) }}
+      onLayout={({ nativeEvent }) => {
+        track.current.width = Math.max(1, nativeEvent.layout.width - THUMB);
+      }}
+      onStartShouldSetResponder={() => !disabled}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={(event) => {
+        track.current.pageX = event.nativeEvent.pageX - event.nativeEvent.locationX + THUMB / 2;
+        drag(event);
+        // Keeps Android's scroll views from taking the drag over.
+        return true;
+      }}
+      onResponderMove={drag}
+      onResponderRelease={(event) => commit(valueAt(event))}
+      onResponderTerminate={() => commit(dragged ?? value)}
+      style={[styles.slider, disabled && styles.disabled]}
+    >
+      <View style={styles.untouchable}>
+        <ProgressBar value={fraction} />
+      </View>
+      <View style={[styles.rail, styles.untouchable]}>
+        <View style={{ flex: fraction }} />
+        <View
+          style={[styles.thumb, { backgroundColor: colors.primary }, dragged !== undefined && styles.held]}
+        />
+        <View style={{ flex: 1 - fraction }} />
+      </View>
+    </LeftToRight>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { height: TOUCH_TARGET, alignSelf: 'stretch', justifyContent: 'center' },
+  untouchable: { pointerEvents: 'none' },
+  rail: { position: 'absolute', width: '100%', height: '100%', flexDirection: 'row', alignItems: 'center' },
+  thumb: { width: THUMB, height: THUMB, borderRadius: THUMB / 2 },
+  held: { transform: [{ scale: 1.3 }] },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,28 @@
+import type { Script } from '@/constants/typography';
+import type { Direction } from '@/lib/services';
+import { type Language, languages } from '@shared/enums';
+
+/** Each in its own words, so that a parent finds theirs whatever the interface shows. */
+export const languageNames: Record<Language, string> = {
+  en: 'English',
+  ar: 'العربية',
+  fr: 'Français',
+  es: 'Español',
+  pt: 'Português',
+  de: 'Deutsch',
+  hi: 'हिन्दी',
+  zh: '中文',
+};
+
+const scripts: Partial<Record<Language, Script>> = { ar: 'arabic', hi: 'devanagari', zh: 'han' };
+
+export const scriptOf = (language: Language): Script => scripts[language] ?? 'latin';
+
+export const directionOf = (language: Language): Direction =>
+  scriptOf(language) === 'arabic' ? 'rtl' : 'ltr';
+
+/** The first of these BCP 47 tags that the app speaks, or English. */
+export function matchLanguage(tags: readonly string[]): Language {
+  const codes = tags.map((tag) => tag.toLowerCase().split(/[-_]/)[0]);
+  return codes.flatMap((code) => languages.filter((language) => language === code))[0] ?? 'en';
+}
