@@ -1,6 +1,13 @@
 import type { Language } from '@shared/enums';
 
+import ar from './books/ar.json';
+import de from './books/de.json';
 import en from './books/en.json';
+import es from './books/es.json';
+import fr from './books/fr.json';
+import hi from './books/hi.json';
+import pt from './books/pt.json';
+import zh from './books/zh.json';
 
 export const settingIds = ['garden', 'pond', 'tent'] as const;
 type SettingId = (typeof settingIds)[number];
@@ -37,13 +44,4 @@ export interface Storybook {
   numberedTitle: string;
 }
 
-export const storybooks: Record<Language, Storybook> = {
-  en,
-  ar: en,
-  fr: en,
-  es: en,
-  pt: en,
-  de: en,
-  hi: en,
-  zh: en,
-};
+export const storybooks: Record<Language, Storybook> = { en, ar, fr, es, pt, de, hi, zh };
