@@ -63,7 +63,9 @@ export async function startServer(options: ServerOptions) {
   const background = createBackground(log);
   const limiter = createRateLimiter(db, keys.hashRateLimitSubject, options.rateLimits);
   const auth = await createAuth({ db, keys, limiter, mailer }, options.passwordCost);
-  const stories = await startStories({ config, db, log, storyteller, openPool }, options.stories);
+  // Before the workers start: a process that cannot have its port must not take a story.
+  const listener = await listen(config.port, options.host);
+  const stories = startStories({ config, db, log, storyteller, openPool }, options.stories);
 
   const routes = [
     ...authRoutes(auth),
@@ -78,8 +80,7 @@ export async function startServer(options: ServerOptions) {
     healthRoute(db),
   ];
   const gate = { identify: auth.identify, limiter };
-  const app = createApp({ routes, gate, log, middleware, trustProxy: config.trustProxy });
-  const listener = await listen(app, config.port, options.host);
+  listener.serve(createApp({ routes, gate, log, middleware, trustProxy: config.trustProxy }));
   log.info({ port: listener.port }, 'listening');
 
   async function stop() {

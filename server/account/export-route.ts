@@ -1,7 +1,7 @@
 import { desc, eq } from 'drizzle-orm';
 
 import { purchases } from '@/drizzle/schema/credits';
-import { dataExportSchema } from '@shared/contracts/data-export';
+import { dataExportSchema, type StoryData } from '@shared/contracts/data-export';
 
 import { ledgerHistory } from '../credits/history';
 import type { Database } from '../db/database';
@@ -9,7 +9,7 @@ import { withIsoCreatedAt } from '../db/rows';
 import { route } from '../http/route';
 import { readAccount, toAccount } from './accounts';
 
-export const exportRoute = (db: Database, exportStoryData: (accountId: string) => Promise<object>) =>
+export const exportRoute = (db: Database, exportStoryData: (accountId: string) => Promise<StoryData>) =>
   route({
     method: 'get',
     path: '/account/export',

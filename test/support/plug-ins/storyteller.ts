@@ -1,0 +1,5 @@
+import { createTestStoryteller } from '../../storyteller';
+
+export default async function createStoryteller() {
+  return createTestStoryteller();
+}

@@ -1,0 +1,5 @@
+import { devVerifier } from '@/dev/server/dev-verifier';
+
+export default async function createVerifier() {
+  return devVerifier;
+}
