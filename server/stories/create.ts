@@ -1,0 +1,98 @@
+import assert from 'node:assert';
+import { randomUUID } from 'node:crypto';
+
+import { and, eq, inArray } from 'drizzle-orm';
+
+import { children } from '@/drizzle/schema/children';
+import { stories } from '@/drizzle/schema/stories';
+import { findChallenge, findValue } from '@shared/catalogue';
+import type { NewStory, Story } from '@shared/contracts/stories';
+
+import { requireFitChild, requireFitContent } from '../children/fit-content';
+import { noSuchChild } from '../children/profiles';
+import { lockOwnAccount, spendOnStory } from '../credits/ledger';
+import type { Database, Transaction } from '../db/database';
+import { ApiError } from '../http/api-error';
+import { deadlineIn, type Deadlines } from './deadlines';
+import { selectWholeStories } from './library';
+import { requireReadyStory } from './ownership';
+import { enqueueStory } from './queue';
+import { searchTextOf } from './search-text';
+import { presentStory, summaryColumns } from './story-columns';
+
+interface StoryRequest extends NewStory {
+  accountId: string;
+  idempotencyKey?: string;
+}
+
+async function findEarlier(tx: Transaction, { accountId, idempotencyKey }: StoryRequest) {
+  if (!idempotencyKey) return undefined;
+  const [story] = await selectWholeStories(tx).where(
+    and(eq(stories.accountId, accountId), eq(stories.idempotencyKey, idempotencyKey)),
+  );
+  return story;
+}
+
+function requireCatalogueIds({ valueIds, challengeId }: StoryRequest) {
+  const unknown = (field: string) =>
+    new ApiError('invalid_request', `${field}: not in the catalogue`, { field });
+  if (!valueIds.every(findValue)) throw unknown('valueIds');
+  if (challengeId && !findChallenge(challengeId)) throw unknown('challengeId');
+}
+
+async function loadChildren(tx: Transaction, { accountId, childIds }: StoryRequest) {
+  const own = await tx
+    .select()
+    .from(children)
+    .where(and(eq(children.accountId, accountId), inArray(children.id, childIds)));
+  return childIds.map((id) => {
+    const child = own.find((candidate) => candidate.id === id);
+    if (!child) throw noSuchChild('childIds');
+    return child;
+  });
+}
+
+/** Checks, spends and queues, all or nothing. A repeated key gives the first story, at no cost. */
+export function createStory(db: Database, deadlines: Deadlines, request: StoryRequest): Promise<Story> {
+  return db.transaction(async (tx) => {
+    const account = await lockOwnAccount(tx, request.accountId);
+    const earlier = await findEarlier(tx, request);
+    if (earlier) return presentStory(earlier);
+
+    requireCatalogueIds(request);
+    const featured = await loadChildren(tx, request);
+    const previousPart = request.sequelOf
+      ? await requireReadyStory(tx, account.id, request.sequelOf, 'sequelOf')
+      : null;
+    // Profiles passed when they were saved, but the rules may have grown since.
+    featured.forEach(requireFitChild);
+    const childNames = featured.map((child) => child.name);
+    requireFitContent({ field: 'theme', text: request.theme ?? '', language: request.language, childNames });
+
+    const id = randomUUID();
+    await spendOnStory(account, id);
+    const [story] = await tx
+      .insert(stories)
+      .values({
+        ...request,
+        id,
+        challengeId: request.challengeId || null,
+        theme: request.theme || null,
+        childSnapshot: featured.map(({ name, age, gender }) => ({ name, age, gender })),
+        childDetails: featured.map(({ description, spokenName }) => ({ description, spokenName })),
+        searchText: searchTextOf('', featured),
+        deadlineAt: deadlineIn(deadlines.queueMs),
+      })
+      .returning(summaryColumns);
+    assert(story);
+    await enqueueStory(tx, id);
+    return presentStory({
+      ...story,
+      positionSec: 0,
+      text: '',
+      paragraphStartsSec: [],
+      previousPart,
+      nextParts: [],
+    });
+  });
+}

@@ -1,0 +1,15 @@
+export const english = {
+  title: '{child} and the Garden Lantern',
+  sequelTitle: '{child} Returns to the Garden',
+  sequelOpening: 'It was the evening after the story called “{previous}”.',
+  paragraphs: [
+    'The sun was slipping behind the rooftops when {children} stepped into the little garden behind the house. The grass was still warm, and the air smelled of mint and fresh bread. On the bench beneath the fig tree stood an old brass lantern, waiting to be polished before supper. “Bismillah,” said {child}, picking up a soft yellow cloth and starting to rub in slow, careful circles.',
+    'Something rustled beside the watering can. Out came a small tortoise with a leaf balanced on her shell like a green hat. She looked one way, then the other, and then she sat down in the middle of the path. Her bed of straw lay at the far end of the garden, and a row of empty flowerpots had been left right across her usual way home.',
+    'At first {child} wanted to hurry, because the lantern was only half clean and supper would soon be ready. But the tortoise seemed so puzzled that hurrying no longer felt important. Kneeling on the path, {child} took a deep breath and thought about how tall those pots must look from down there. Perhaps a friend could move them, one at a time, without making any noise.',
+    'The first pot was light, and the second was easy too. The third was full of pebbles and would not budge at all. So {children} lifted the pebbles out by the handful and laid them along the edge of the flower bed. Little by little they made a smooth white road, curving past the tomatoes and under the jasmine, all the way to the straw.',
+    'Then came the waiting, which was the longest part. The tortoise stretched her neck, blinked twice, and took a single step. She stopped to taste a dandelion. She paused again beside {child}’s shoe, as if to say thank you. Nobody pushed her and nobody rushed her. When she finally reached her bed, she turned around three times and settled down with a tiny, contented sigh.',
+    '“Alhamdulillah,” whispered {child}, feeling warm from head to toe. There was just enough daylight left to finish the lantern, and now the work seemed to go by itself. Soon the brass shone like honey. When its little lamp was switched on, golden spots danced over the leaves, the bench and the new pebble road, and the whole garden looked as though it were smiling.',
+    'Indoors there was lentil soup, and warm water for washing, and clean pyjamas that smelled of sunshine. Through the window the sky turned from peach to violet to deepest blue. One star appeared, and then another beside it. “SubhanAllah,” said {child} softly, with a great big yawn. It had been a small kindness, but it had made the evening feel wide and peaceful.',
+    'Now the birds were quiet in the fig tree. The jasmine nodded in the breeze. Deep in her straw, the tortoise was dreaming of dandelions. The blankets were soft, the pillow was cool, and the house hummed its gentle night sounds. Slowly, slowly, {children} drifted off to sleep, safe and loved. Good night, garden. Good night, lantern. Good night, little friend.',
+  ],
+};
