@@ -9,6 +9,8 @@ import { startDevServer } from './server/dev-server';
 import { devLogin } from './server/seed';
 
 const MODELS_PLUG_IN = 'storyteller/dist/index.js';
+/** No calls to Expo's servers, and no download of its desktop debugger. */
+const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 /** Bridges and tunnels have addresses too, but no phone can reach them. */
 const VIRTUAL_INTERFACE = /^(docker|br-|bridge|veth|virbr|vmnet|vbox|u?tun|tap|wg)/i;
 
@@ -46,7 +48,7 @@ ${
     [require.resolve('expo/bin/cli'), 'start', 'dev', '--port', flags['app-port']],
     {
       stdio: 'inherit',
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, EXPO_PUBLIC_API_URL: apiUrl },
+      env: { ...QUIET_EXPO, ...process.env, EXPO_PUBLIC_API_URL: apiUrl },
     },
   );
   // Expo reads the keyboard, so Ctrl+C may reach it alone. The server stops when it does.

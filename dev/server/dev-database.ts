@@ -19,26 +19,18 @@ export function siblingDatabaseUrl(url: string, name: string): string {
   return Object.assign(new URL(url), { pathname: name }).href;
 }
 
-async function administer(url: string, statement: (database: string) => string): Promise<void> {
-  const database = escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+export async function createDatabase(url: string): Promise<void> {
+  const name = escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
   const client = await connectOnce(siblingDatabaseUrl(url, 'postgres'));
   try {
-    await client.query(statement(database));
+    await client.query(`create database ${name} template template0 encoding 'UTF8'`);
   } catch (error) {
     if (sqlState(error) !== NOT_ALLOWED) throw error;
-    throw new SetupError(
-      `Cannot create the database ${database}. Set DATABASE_URL to a role that has CREATEDB.`,
-    );
+    throw new SetupError(`Cannot create the database ${name}. Set DATABASE_URL to a role that has CREATEDB.`);
   } finally {
     await client.end();
   }
 }
-
-export const createDatabase = (url: string) =>
-  administer(url, (database) => `create database ${database} template template0 encoding 'UTF8'`);
-
-export const dropDatabase = (url: string) =>
-  administer(url, (database) => `drop database if exists ${database} with (force)`);
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
   try {

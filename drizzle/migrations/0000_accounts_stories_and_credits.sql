@@ -64,7 +64,8 @@ CREATE TABLE "purchases" (
 	"product_id" "product" NOT NULL,
 	"credits" integer NOT NULL,
 	"store_transaction_id" text NOT NULL,
-	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "purchases_once_per_transaction" UNIQUE("store_transaction_id")
 );
 --> statement-breakpoint
 CREATE TABLE "redeemed_transactions" (

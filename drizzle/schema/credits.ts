@@ -16,7 +16,7 @@ export const purchases = pgTable(
     accountId: accountIdColumn(),
     productId: productEnum().notNull(),
     credits: integer().notNull(),
-    storeTransactionId: text().notNull(),
+    storeTransactionId: text().notNull().unique('purchases_once_per_transaction'),
     createdAt: nowColumn(),
   },
   (table) => [index('purchases_by_account').on(table.accountId)],

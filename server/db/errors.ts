@@ -8,7 +8,8 @@ const AWAY_STATES = /^(08|25006|25P03|53|57)/;
 /** pg gives its own connection errors no code. */
 const AWAY_MESSAGES =
   /^(Connection terminated|Query read timeout|timeout exceeded when|Client .* not queryable)/;
-const AWAY_SOCKET_CODES = /^E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN)/;
+/** ENOENT is a Unix socket whose server has stopped. */
+const AWAY_SOCKET_CODES = /^E(CONN|NOENT|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN)/;
 
 const driverError = (error: unknown) => (error instanceof DrizzleQueryError ? error.cause : error);
 

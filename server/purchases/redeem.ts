@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { purchases, redeemedTransactions } from '@/drizzle/schema/credits';
 import type { PurchaseClaim, PurchaseResult } from '@shared/contracts/credits';
 import { packCredits } from '@shared/enums';
@@ -13,15 +11,22 @@ export async function redeemPurchase(
   keys: Keys,
   purchase: PurchaseClaim,
 ): Promise<PurchaseResult> {
+  const replay = { credited: 0, balance: account.balance };
   const { rowCount } = await account.tx
     .insert(redeemedTransactions)
     .values({ transactionHash: keys.hashTransaction(purchase.storeTransactionId) })
     .onConflictDoNothing();
-  if (!rowCount) return { credited: 0, balance: account.balance };
+  if (!rowCount) return replay;
 
-  const id = randomUUID();
   const credits = packCredits[purchase.productId];
-  await account.tx.insert(purchases).values({ ...purchase, id, credits, accountId: account.id });
-  await creditPurchase(account, id, credits);
+  // After a change of APP_SECRET the hash is new, and only the purchase's own row tells.
+  const [stored] = await account.tx
+    .insert(purchases)
+    .values({ ...purchase, credits, accountId: account.id })
+    .onConflictDoNothing()
+    .returning({ id: purchases.id });
+  if (!stored) return replay;
+
+  await creditPurchase(account, stored.id, credits);
   return { credited: credits, balance: account.balance };
 }

@@ -11,7 +11,7 @@ export const signupSchema = z.object({
 
 export const loginSchema = signupSchema.extend({ password: currentPasswordField });
 
-export const refreshSchema = z.object({ refreshToken: z.string().min(1).max(512) });
+export const refreshSchema = z.object({ refreshToken: z.string().regex(/^[!-~]{1,512}$/, 'bad_characters') });
 
 export const resetCodeSchema = z.object({ email: emailField });
 

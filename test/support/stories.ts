@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { EventSourceParserStream } from 'eventsource-parser/stream';
 
 import type { apiClient } from './api';
+import type { TestDatabase } from './database';
 
 type Client = ReturnType<typeof apiClient>;
 
@@ -74,3 +75,18 @@ export async function storyEnded(parent: Client, storyId: string) {
 
 export const makeStory = async (...order: Parameters<typeof startStory>) =>
   storyEnded(order[0], (await startStory(...order)).id);
+
+/** Fills a library quickly: copies of a story and its text, one for each day before it, without audio. */
+export async function copyStory(database: TestDatabase, storyId: string, copies: number) {
+  await database.query(
+    `with copies as (
+       insert into stories
+       select copy.* from stories, generate_series(1, $2) day, jsonb_populate_record(stories, jsonb_build_object(
+         'id', gen_random_uuid(), 'idempotency_key', null, 'created_at', stories.created_at - day * interval '1 day'
+       )) copy
+       where stories.id = $1 returning id
+     )
+     insert into story_paragraphs select copies.id, index, text from copies, story_paragraphs where story_id = $1`,
+    [storyId, copies],
+  );
+}

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, it, onTestFinished } from 'vitest';
 
 import { devTransactionId } from '@/dev/dev-transactions';
+import { apiClient } from '@/test/support/api';
 import { startTestServer, type TestServer } from '@/test/support/server';
 import { startServerProcess } from '@/test/support/server-process';
 import { creditsSchema } from '@shared/contracts/credits';
@@ -53,6 +54,20 @@ it('credits nothing for a replay after deletion and a new sign-up', async () => 
   await parent.delete('/account');
   const again = await server.signUp({ email: parent.email });
   expect((await again.post('/purchases', claim)).body).toEqual({ credited: 0, balance: 0 });
+});
+
+it('credits nothing for a replay after the secret has changed, which signs nobody out', async () => {
+  const parent = await server.signUp();
+  const claim = paidFor('pack_5');
+  await parent.post('/purchases', claim);
+  const rekeyed = await startTestServer({
+    database: server.database,
+    config: { appSecret: 'another secret' },
+  });
+  onTestFinished(rekeyed.stop);
+  const { body: tokens } = await rekeyed.api.post('/auth/refresh', { refreshToken: parent.refreshToken });
+  const { body } = await apiClient(rekeyed.url, tokens.accessToken).post('/purchases', claim);
+  expect(body).toEqual({ credited: 0, balance: 8 });
 });
 
 it('credits what the verifier says was paid for, not what the client says', async () => {
