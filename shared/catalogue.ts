@@ -59,17 +59,23 @@ function closeness(name: string, query: string): number {
   return query.split(' ').every((word) => name.includes(word)) ? 1 : 0;
 }
 
-/** Values whose label or transliteration holds the query, closest first. No query lists them all. */
+/**
+ * Values whose label or transliteration holds the query, closest first, then those of a category that the
+ * query names, so that "honesty" finds Truthfulness. No query lists them all.
+ */
 export function searchValues(query: string, language: Language, category?: string): Value[] {
   const inCategory = (value: Value) => !category || value.category === category;
   const folded = foldForSearch(query);
   if (!folded) return values.filter(inCategory);
 
-  return searchableNames(language)
+  const byName = searchableNames(language)
     .map(({ value, names }) => ({ value, score: Math.max(...names.map((name) => closeness(name, folded))) }))
-    .filter(({ value, score }) => score > 0 && inCategory(value))
+    .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score)
     .map(({ value }) => value);
+  const named = categories.find(({ labels }) => foldForSearch(labels[language]) === folded);
+  const byCategory = values.filter((value) => value.category === named?.id);
+  return [...new Set([...byName, ...byCategory])].filter(inCategory);
 }
 
 /** One question about one of the story's values, the same on every device. */
