@@ -1,0 +1,36 @@
+import { Component, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/components/ui/states';
+import { space } from '@/constants/layout';
+import { useTheme } from '@/lib/theme/theme';
+
+function WayBack({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation('errors');
+  const { colors } = useTheme();
+  return (
+    <ScrollView style={{ backgroundColor: colors.background }} contentContainerStyle={styles.page}>
+      <EmptyState
+        icon="nights-stay"
+        title={t('crash.title')}
+        message={t('crash.body')}
+        action={{ label: t('crash.action'), onPress }}
+      />
+    </ScrollView>
+  );
+}
+
+/** A screen that cannot be drawn gives way to a fresh start. Whatever is playing carries on. */
+export class ErrorBoundary extends Component<{ children: ReactNode }> {
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError = () => ({ hasFailed: true });
+
+  render() {
+    if (!this.state.hasFailed) return this.props.children;
+    return <WayBack onPress={() => this.setState({ hasFailed: false })} />;
+  }
+}
+
+const styles = StyleSheet.create({ page: { flexGrow: 1, justifyContent: 'center', padding: space.gutter } });

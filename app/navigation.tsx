@@ -1,0 +1,108 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { TabBar } from '@/components/navigation/tab-bar';
+import { palettes } from '@/constants/palettes';
+import { usePurchaseDelivery } from '@/hooks/use-purchases';
+import { useUnfinishedStories } from '@/hooks/use-unfinished-stories';
+import { useDirection } from '@/lib/i18n/i18n';
+import type { RootParams, TabParams } from '@/lib/routes';
+import { useSession } from '@/lib/session/session';
+import { useTheme } from '@/lib/theme/theme';
+
+import { ChangeEmailScreen } from './screens/change-email-screen';
+import { ChangePasswordScreen } from './screens/change-password-screen';
+import { ChildFormScreen } from './screens/child-form-screen';
+import { ChildrenScreen } from './screens/children-screen';
+import { CreateScreen } from './screens/create-screen';
+import { GeneratingScreen } from './screens/generating-screen';
+import { HomeScreen } from './screens/home-screen';
+import { LibraryScreen } from './screens/library-screen';
+import { NightSoundsScreen } from './screens/night-sounds-screen';
+import { PlayerScreen } from './screens/player-screen';
+import { PrivacyScreen } from './screens/privacy-screen';
+import { ReadAlongScreen } from './screens/read-along-screen';
+import { ResetPasswordScreen } from './screens/reset-password-screen';
+import { SettingsScreen } from './screens/settings-screen';
+import { SignInScreen } from './screens/sign-in-screen';
+import { SignUpScreen } from './screens/sign-up-screen';
+import { StoreScreen } from './screens/store-screen';
+import { WelcomeScreen } from './screens/welcome-screen';
+
+const Stack = createNativeStackNavigator<RootParams>();
+const Tab = createBottomTabNavigator<TabParams>();
+
+const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+/** Work that goes on for as long as a parent is signed in. It draws nothing, so its updates cost nothing. */
+function AccountUpkeep() {
+  useUnfinishedStories();
+  usePurchaseDelivery();
+  return null;
+}
+
+function Tabs() {
+  return (
+    <Tab.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Children" component={ChildrenScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+/** No white may flash behind a night screen while it slides in. */
+const atNight: NativeStackNavigationOptions = {
+  contentStyle: { backgroundColor: palettes.night.background },
+};
+
+export function Navigation() {
+  const signedIn = useSession((session) => session.signedIn);
+  const reducedMotion = useReducedMotion();
+  const { colors, isDark } = useTheme();
+  const base = isDark ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationContainer
+      direction={useDirection()}
+      theme={{ ...base, colors: { ...base.colors, background: colors.background } }}
+      documentTitle={{ enabled: false }}
+    >
+      {signedIn && <AccountUpkeep />}
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: reducedMotion ? 'fade' : 'default' }}>
+        {signedIn ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="ChildForm" component={ChildFormScreen} />
+            <Stack.Screen name="Create" component={CreateScreen} />
+            <Stack.Screen name="ReadAlong" component={ReadAlongScreen} />
+            <Stack.Screen name="Store" component={StoreScreen} />
+            <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+            <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+            <Stack.Group
+              screenOptions={{ ...atNight, animation: reducedMotion ? 'fade' : 'slide_from_bottom' }}
+            >
+              <Stack.Screen name="Generating" component={GeneratingScreen} />
+              <Stack.Screen name="Player" component={PlayerScreen} />
+              <Stack.Screen name="NightSounds" component={NightSoundsScreen} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Group screenOptions={atNight}>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="SignUp" component={SignUpScreen} />
+            <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+          </Stack.Group>
+        )}
+        <Stack.Screen name="Privacy" component={PrivacyScreen} navigationKey={String(signedIn)} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
