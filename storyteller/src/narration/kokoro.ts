@@ -1,0 +1,58 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { Tensor } from 'onnxruntime-node';
+import { z } from 'zod';
+
+import { breathsOf } from './breaths';
+import { infer, openSession, readJson } from './onnx';
+import { loadPhonemiser } from './phonemes';
+import type { Hardware, Speaker } from './voice-service';
+import { type Casting, voiceModels } from './voice-table';
+
+const SAMPLE_RATE = 24_000;
+/** The model takes 510, but hurries long before that. */
+const MAX_PHONEMES = 300;
+/** A style's first half sets the sound of the voice, and its second half the rhythm and melody. */
+const STYLE_SIZE = 256;
+const BOUNDARY_TOKEN = 0;
+
+const tokenizerSchema = z.object({ model: z.object({ vocab: z.record(z.string(), z.number()) }) });
+
+export async function loadKokoro(folder: string, hardware: Hardware): Promise<Speaker> {
+  const { vocab } = (await readJson(join(folder, 'tokenizer.json'), tokenizerSchema)).model;
+  const session = await openSession(join(folder, 'onnx/model.onnx'), hardware);
+  const phonemise = await loadPhonemiser();
+
+  /** A voice file holds one style for each length of utterance. */
+  async function styleOf(name: string, phonemes: number) {
+    const bytes = await readFile(join(folder, voiceModels.kokoro.voiceFile(name)));
+    return new Float32Array(new Uint8Array(bytes).buffer).slice(
+      (phonemes - 1) * STYLE_SIZE,
+      phonemes * STYLE_SIZE,
+    );
+  }
+
+  async function blend({ timbre, delivery = timbre }: Casting, phonemes: number) {
+    const style = await styleOf(delivery, phonemes);
+    style.set((await styleOf(timbre, phonemes)).subarray(0, STYLE_SIZE / 2));
+    return new Tensor(style, [1, STYLE_SIZE]);
+  }
+
+  return async function* speak({ text, language, casting }) {
+    const british = casting.timbre.startsWith('b');
+    const tokenize = (breath: string) =>
+      [...phonemise(breath, language, british)].flatMap((sign) => vocab[sign] ?? []);
+
+    for (const breath of breathsOf(text, (part) => tokenize(part).length <= MAX_PHONEMES)) {
+      const tokens = tokenize(breath);
+      if (tokens.length === 0) continue;
+      const { floats } = await infer(session, {
+        input_ids: new Tensor('int64', [BOUNDARY_TOKEN, ...tokens, BOUNDARY_TOKEN], [1, tokens.length + 2]),
+        style: await blend(casting, tokens.length),
+        speed: new Tensor('float32', [casting.speed], [1]),
+      });
+      yield { samples: floats, sampleRate: SAMPLE_RATE };
+    }
+  };
+}

@@ -1,0 +1,32 @@
+import type { Phrasebook } from './phrasebook';
+
+/** A stop and any closing quotation mark, once what follows shows that the sentence is over. */
+const SENTENCE_END = /[.!?…؟।]+(?: ?»|["”“’])?(?=\s+[^\s\p{Ll}»,،])|[。！？]+[”"]?(?=[^”"。！？])/gu;
+const FINISHED = /[.!?…؟।。！？](?: ?»|["”“’])?$/u;
+
+const closesItsQuotes = (text: string) => (text.match(/["“”„«»]/g) ?? []).length % 2 === 0;
+
+export const isFinished = (text: string) => FINISHED.test(text) && closesItsQuotes(text);
+
+/** Whole sentences as they arrive, each with the space before it. A quotation is never split, and an unfinished tail is dropped. */
+export async function* sentencesOf(pieces: AsyncIterable<string>): AsyncIterable<string> {
+  let pending = '';
+  const firstSentence = () =>
+    [...pending.matchAll(SENTENCE_END)]
+      .map((end) => pending.slice(0, end.index + end[0].length))
+      .find(closesItsQuotes);
+
+  for await (const piece of pieces) {
+    pending = (pending + piece).replace(/\s+/g, ' ');
+    for (let sentence = firstSentence(); sentence; sentence = firstSentence()) {
+      pending = pending.slice(sentence.length);
+      yield sentence;
+    }
+  }
+  if (isFinished(pending.trimEnd())) yield pending.trimEnd();
+}
+
+/** Gives the text the language's own quotation marks. */
+export function typeset(text: string, [open, close]: Phrasebook['quotes']): string {
+  return text.replace(/["“„«] ?([^"“”„«»]*?) ?["“”»]/g, (_, speech: string) => open + speech + close).trim();
+}
