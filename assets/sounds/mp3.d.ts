@@ -1,0 +1,4 @@
+declare module '*.mp3' {
+  const assetId: number;
+  export default assetId;
+}
