@@ -14,7 +14,7 @@ const ARABIC_PREFIXES = `(?:[وف]${MARK}*)?(?:[بلك]${MARK}*)?`;
 /** After "to", a name's article loses its alef: الحسن, للحسن. */
 const ARABIC_ARTICLE = `(?:ا${MARK}*|(?<=ل${MARK}*))`;
 /** Endings that take no apostrophe: the German possessive and the Arabic accusative. */
-const ENDINGS: Partial<Record<Language, string>> = { de: 's?', ar: `(?:(?<=\u064b${MARK}*)ا|ا\u064b)?` };
+const ENDINGS: Partial<Record<Language, string>> = { de: 's?', ar: '(?:\u064bا|ا\u064b)?' };
 
 function letterPattern(letter: string): string {
   if (/['’ʼ]/.test(letter)) return "['’ʼ]";
@@ -48,6 +48,8 @@ export function spokenNameSwapper(children: NamedChild[], language: Language): (
     if (isLowerCase(mention) && !isLowerCase(child.name)) return mention;
     if (/^\p{sc=Han}$/u.test(mention) && words.segment(input).containing(index)?.segment !== mention)
       return mention;
+    if (child.name.startsWith('ال') && mention.startsWith('ل'))
+      return child.spokenName.replace(/^ا(?=ل)/, '');
     const followsPrefix = /[\p{L}\p{M}]/u.test(input.charAt(index - 1)) && isArabic(input[index - 1]);
     return followsPrefix && !isArabic(child.spokenName[0]) ? ` ${child.spokenName}` : child.spokenName;
   }

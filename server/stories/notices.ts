@@ -4,6 +4,7 @@ import type { Platform } from '../platform';
 import { inBackground, pause } from './timers';
 
 const CHANNEL = 'story_changed';
+const LISTEN = `listen ${CHANNEL}`;
 const RECONNECT_MS = 1000;
 /** A connection that died without a word is only found by using it. */
 const PING_MS = 15_000;
@@ -34,9 +35,9 @@ export function listenForChanges({ openPool, log }: Platform, { onChange, onConn
     client.on('error', () => lost.abort());
     client.on('notification', ({ payload = '' }) => onChange(payload));
     try {
-      await client.query(`listen ${CHANNEL}`);
+      await client.query(LISTEN);
       onConnect();
-      while (await pause(PING_MS, ended)) await client.query('select 1');
+      while (await pause(PING_MS, ended)) await client.query(LISTEN);
     } finally {
       client.release(true);
     }

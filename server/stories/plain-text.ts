@@ -5,8 +5,8 @@ import { tidyText } from '@shared/text';
 /** With the joiners, selectors and tags that build one. Other joiners belong to the script, and stay. */
 const EMOJI =
   /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}](?:\u200d|\ufe0e|\ufe0f|[\u{e0020}-\u{e007f}])*|\ufe0f|\u20e3/gu;
-/** Markup that the writer opened and never closed. */
-const STRAY_MARKUP = /[*#`~]|(?<![\p{L}\p{N}])_+|_+(?![\p{L}\p{N}])/gu;
+/** Markup that the writer opened and never closed. Inside a word it may be spelling, as in Sa`d. */
+const STRAY_MARKUP = /[*#]|(?<![\p{L}\p{N}])[_`~]+|[_`~]+(?![\p{L}\p{N}])/gu;
 const UNSTORABLE = /(?!\s)[\p{Cc}\p{Cs}]/gu;
 
 function plainLine(markdown: string): string {

@@ -1,6 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { countWords } from '@/server/safety/count-words';
 import type { Passage, StoryBrief, StoryPart, WriteOptions } from '@shared/storyteller';
 
 import { fixedStory } from './fixed-story';
@@ -35,9 +36,14 @@ export function createTestStoryteller(initial: Behaviour = {}) {
   const changes = new EventEmitter().setMaxListeners(0);
   /** The server hands one signal to a draft's writing and to its narration. */
   const drafts = new WeakMap<AbortSignal, { brief: StoryBrief; words: number }>();
-  const calls = { briefs: [] as StoryBrief[], passages: [] as Passage[], abortedHangs: 0 };
+  const calls = {
+    briefs: [] as StoryBrief[],
+    passages: [] as Passage[],
+    abortedHangs: 0,
+    /** When each paragraph was handed over, by the story's first child. */
+    writtenAt: {} as Record<string, number[]>,
+  };
 
-  const countWords = (text: string) => text.split(' ').length;
   const behaviourFor = (brief?: StoryBrief): Behaviour =>
     behaviours.get(brief?.children.find(({ name }) => behaviours.has(name))?.name ?? EVERYONE) ?? {};
 
@@ -77,7 +83,7 @@ export function createTestStoryteller(initial: Behaviour = {}) {
     async *writeStory(brief: StoryBrief, { signal }: WriteOptions): AsyncIterable<StoryPart> {
       const { title, paragraphs } = fixedStory(brief);
       calls.briefs.push(brief);
-      drafts.set(signal, { brief, words: countWords([title, ...paragraphs].join(' ')) });
+      drafts.set(signal, { brief, words: countWords([title, ...paragraphs].join(' '), brief.language) });
       const behaviour = behaviourFor(brief);
       if (behaviour.badDrafts) {
         behaviour.badDrafts--;
@@ -89,13 +95,14 @@ export function createTestStoryteller(initial: Behaviour = {}) {
         await misbehave('writing', signal, brief, written);
         const { paragraphDelayMs } = behaviourFor(brief);
         if (paragraphDelayMs) await sleep(paragraphDelayMs, undefined, { signal });
+        (calls.writtenAt[brief.children[0]?.name ?? ''] ??= [])[written] = Date.now();
         yield { kind: 'paragraph', text };
       }
     },
 
     async narrate(passage: Passage, { signal }: { signal: AbortSignal }) {
       const draft = drafts.get(signal);
-      const words = countWords(passage.text);
+      const words = countWords(passage.text, passage.language);
       calls.passages.push(passage);
       await misbehave('narration', signal, draft?.brief);
       if (!draft) return hum(words / PREVIEW_WORDS_PER_SEC);
