@@ -32,11 +32,16 @@ const everyPlot = (brief) => nights(brief, 3).flatMap((story) => [story, sequelO
 const settingOf = ({ brief, text }) =>
   Object.entries(storybooks[brief.language].settings).find(([, { friend }]) => text.includes(friend))[0];
 
+/** Most paragraphs recur in hundreds of stories, and one look at each is enough. */
+const passageFaults = new Map();
+
 function faultsOf({ brief, title, paragraphs }) {
-  return [
-    ...[title, ...paragraphs].map((text) => ({ fault: checkPassage(text, brief), text })),
-    { fault: checkStory({ title, paragraphs }, brief), text: title },
-  ].filter(({ fault }) => fault);
+  const passages = [title, ...paragraphs].map((text) => {
+    if (!passageFaults.has(text)) passageFaults.set(text, checkPassage(text, brief));
+    return { fault: passageFaults.get(text), text };
+  });
+  const whole = { fault: checkStory({ title, paragraphs }, brief), text: title };
+  return [...passages, whole].filter(({ fault }) => fault);
 }
 
 describe.each(languages)('sample stories in %s', (language) => {
