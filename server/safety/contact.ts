@@ -1,0 +1,81 @@
+import { findPhoneNumbersInText } from 'libphonenumber-js';
+import { find as findLinks } from 'linkifyjs';
+
+import { toAsciiDigits } from '@shared/text';
+
+import type { Matches } from './matcher';
+import { vocabularies } from './vocabulary';
+import { plainSpelling, unveil } from './words';
+
+/** Each file lists its words for zero to nine in order. */
+const DIGIT_WORDS = new Map(
+  Object.values(vocabularies).flatMap(({ digits }) =>
+    digits
+      .flatMap((line) => line.split(', '))
+      .flatMap((spellings, digit) =>
+        spellings.split('/').map((word) => [plainSpelling(word), String(digit)] as const),
+      ),
+  ),
+);
+
+/** Digits enough to dial. Shorter numbers are common, so they count only beside a word such as "call". */
+const PHONE_DIGITS = { alone: 9, announced: 7 };
+
+const DIGIT_RUN = /\d(?:[ ()./_–—-]{0,3}\d)+/g;
+const DATE_OR_YEARS =
+  /(?<![\d./-])(?:[0-3]?\d([./-])[0-3]?\d\1(?:19|20)?\d\d|(?:19|20)\d\d(?:([./-]?)[01]\d\2[0-3]\d|([./-])1?\d\3[0-3]?\d|(?: ?[ /–-] ?(?:19|20)\d\d)+))(?![./-]?\d)/g;
+const ROUND_NUMBER = /^[1-9]\d{0,2}(?:[ .]?\d{3})*[ .]?000$/;
+const DECIMAL = /^\d\.\d+$/;
+
+/** A missing space makes "pintar.es" or "bed.so" look like a site; these endings are not words. */
+const SITE_ENDING =
+  /^www\.|\/|\.(?:com?\.\w\w|com|org|net|edu|gov|info|io|app|xyz|biz|tv|fr|uk|br|pt|cn|mx|pk|ae|eg|dz|ch)$/i;
+const HANDLE =
+  /(?<![a-z\d])@[a-z_][\w.]{2,}|(?<![\p{L}\d])@\p{L}{2,}|[\w.]{2} ?@ ?[a-z-]{2,30} ?[.,] ?(?:com|org|net)\b/iu;
+const USER_NAME = /[a-z\d]_[a-z\d]|[a-z]{3}[.-]?\d{2}|[a-z]\d{4}|[a-z]{2}\.[a-z]{3}/i;
+
+/** Counting, up or down and in any even step, or a times table. */
+function isCounting(run: string): boolean {
+  const numbers = (/\D/.test(run) ? run.split(/\D+/) : [...run.replace(/10$/, '')]).map(Number);
+  const steps = numbers.slice(1).map((number, at) => number - (numbers[at] ?? 0));
+  const even = steps.filter(
+    (step, at) => step === steps[0] || step === numbers[at] || step === numbers[at - 1],
+  );
+  return steps.length >= 2 && even.length > steps.length * 0.7;
+}
+
+function hasPhoneNumber(text: string, matches: Matches): boolean {
+  if (text.includes('+') && findPhoneNumbersInText(text).length > 0) return true;
+
+  const announced = matches.has('phone');
+  const spelledOut = matches.words
+    .map(({ plain }) => DIGIT_WORDS.get(plain) ?? (/^\d$/.test(plain) ? plain : ','))
+    .join(' ');
+  const runs = `${text.replace(DATE_OR_YEARS, ',')},${spelledOut}`.match(DIGIT_RUN) ?? [];
+  return runs.some((run) => {
+    const enough = announced || /^\d{3}-\d{4}$/.test(run) ? PHONE_DIGITS.announced : PHONE_DIGITS.alone;
+    if (run.replace(/\D/g, '').length < enough) return false;
+    if (/^0\d/.test(run) || (announced && /\d{7}/.test(run))) return true;
+    return !isCounting(run) && !ROUND_NUMBER.test(run) && !DECIMAL.test(run);
+  });
+}
+
+function hasLink(text: string, matches: Matches): boolean {
+  if (!/[.:]\S/.test(text)) return false;
+  // Chinese puts no space around a link.
+  return findLinks(text.replace(/[^\p{sc=Latin} -~]/gu, ' ')).some(
+    ({ type, value }) =>
+      type === 'email' || SITE_ENDING.test(value) || /\w-\w/.test(value) || matches.has('website'),
+  );
+}
+
+export function hasContactDetails(typed: string, matches: Matches): boolean {
+  const text = toAsciiDigits(unveil(typed));
+  return (
+    matches.has('contact') ||
+    HANDLE.test(text) ||
+    (USER_NAME.test(text) && matches.has('platform')) ||
+    hasLink(text, matches) ||
+    hasPhoneNumber(text, matches)
+  );
+}

@@ -1,0 +1,95 @@
+import { createDictionary } from './dictionary';
+import { type Combination, type Grammar, listNamed, type Pattern, type Spelling } from './notation';
+import type { Word } from './words';
+
+/** The positions of a match's first and last word. */
+export interface Span {
+  first: number;
+  last: number;
+}
+
+export interface Matches {
+  words: Word[];
+  /** Where a list's entries occur, excused words aside. */
+  find(list: string): Span[];
+  has(list: string): boolean;
+  /** From now on, a match that touches these words does not count. */
+  excuse(spans: Span[]): void;
+  isExcused(position: number): boolean;
+}
+
+/** How far apart, in words, the parts of a combination may be. The bound keeps matching linear. */
+const REACH = { sentence: 24, passage: 70 };
+
+export function createMatcher(grammar: Grammar) {
+  const lookUp = createDictionary(grammar);
+
+  return function match(words: Word[], applies: (spelling: Spelling) => boolean): Matches {
+    const spans = new Map<Pattern, Span[]>();
+    /** For each word, the patterns that end on it and where each began. */
+    const endings: Map<Pattern, number[]>[] = [];
+    const excused = new Uint8Array(words.length);
+    const sameSentence = (a: number, b: number) => words[a]?.sentence === words[b]?.sentence;
+
+    // One pass: whatever comes before a word has been found by the time the word is read.
+    function record(pattern: Pattern, first: number, last: number) {
+      const ending = (endings[last] ??= new Map<Pattern, number[]>());
+      const starts = ending.get(pattern) ?? [];
+      if (starts.includes(first)) return;
+      ending.set(pattern, [...starts, first]);
+      const all = spans.get(pattern) ?? [];
+      spans.set(pattern, all);
+      all.push({ first, last });
+
+      for (const choice of pattern.choices) record(choice, first, last);
+      for (const { before, gap, whole } of pattern.phrases) {
+        if (!spans.has(before)) continue;
+        for (let end = first - 1; end >= first - 1 - gap && sameSentence(end, last); end -= 1) {
+          for (const start of endings[end]?.get(before) ?? []) record(whole, start, last);
+        }
+      }
+    }
+
+    const seen = new Map<string, Spelling[]>();
+    words.forEach((word, position) => {
+      const spellings = seen.get(word.typed) ?? lookUp(word).filter(applies);
+      seen.set(word.typed, spellings);
+      for (const { pattern } of spellings) record(pattern, position, position);
+    });
+
+    function nearnessTo(pattern: Pattern, reach: Combination['reach']): (lead: Span) => boolean {
+      const starts = new Set(occurrences(pattern).map(({ first }) => first));
+      return ({ first, last }) => {
+        for (let at = first - REACH[reach]; starts.size > 0 && at <= last + REACH[reach]; at += 1) {
+          const outside = at < first || at > last;
+          if (outside && starts.has(at) && (reach === 'passage' || sameSentence(at, first))) return true;
+        }
+        return false;
+      };
+    }
+
+    function combined({ lead, beside, unless, reach }: Combination): Span[] {
+      let leads = occurrences(lead);
+      for (const part of [...beside, ...unless]) {
+        if (leads.length === 0) break;
+        const isNear = nearnessTo(part, reach);
+        leads = leads.filter((span) => isNear(span) !== unless.includes(part));
+      }
+      return leads;
+    }
+
+    function occurrences(pattern: Pattern): Span[] {
+      const found = spans.get(pattern)?.filter(({ first, last }) => !excused[first] && !excused[last]) ?? [];
+      return found.concat(grammar.combinations.get(pattern)?.flatMap(combined) ?? []);
+    }
+
+    const find = (list: string) => occurrences(listNamed(grammar, list));
+    return {
+      words,
+      find,
+      has: (list) => find(list).length > 0,
+      excuse: (harmless) => harmless.forEach(({ first, last }) => excused.fill(1, first, last + 1)),
+      isExcused: (position) => excused[position] === 1,
+    };
+  };
+}

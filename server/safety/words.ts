@@ -1,0 +1,68 @@
+import { foldForSearch } from '@shared/text';
+
+import lookalikes from '@/data/safety/lookalikes.json';
+
+/** A word of the text. Each Chinese character, and each Chinese comma, counts as one. */
+export interface Word {
+  typed: string;
+  /** Without case, accents or vowel marks. */
+  plain: string;
+  sentence: number;
+}
+
+const LOOKALIKES = new Map(
+  Object.values(lookalikes)
+    .flatMap((lines) => lines.join(' ').split(' '))
+    .map((pair) => [pair.charAt(0), pair.charAt(1)]),
+);
+
+const LETTER = String.raw`(?:(?!\p{sc=Han})[\p{L}\p{M}\p{N}])`;
+/** Signs inside a word may stand for letters: s@lope, sh!t, m*rde, f***. */
+const WORD = String.raw`[$@]?${LETTER}+(?:(?:[*#@$]+|!(?=\p{Ll}))${LETTER}+)*(?:\*{2,}|\$+)?`;
+const PIECE = new RegExp(String.raw`(\p{sc=Han}|(?<=\p{sc=Han})[,、;:]|${WORD})|[.!?。؟।\n]`, 'gu');
+
+const SPACED_LETTERS =
+  /(?<![\p{L}\p{M}\p{N}'*])[a-zء-ي](?:([ ._-])[a-zء-ي](?:\1[a-zء-ي])+|\.[a-z])(?![\p{L}\p{M}\p{N}'*])/giu;
+const BRACKETED_INITIALS = /\( ?[a-z]{2,4}\.? ?\)/gi;
+const ELISION = /(?<!\p{L})(\p{L}{0,5}qu|[cdjlmnst])'|'(?=(?:s|ll|re)(?!\p{L}))/giu;
+const EMPHASIS = /(?<![\p{L}*])\*{1,3}([^*\n]{1,200})\*{1,3}(?![\p{L}*])/gu;
+
+/** Removes what cannot be seen, and gives wide or decorative letters their usual form. */
+export function unveil(text: string): string {
+  return text.normalize('NFKC').replace(/\p{Default_Ignorable_Code_Point}|\u0640/gu, '');
+}
+
+export function plainSpelling(word: string): string {
+  if (/^[a-z]*$/i.test(word)) return word.toLowerCase();
+  return foldForSearch(word).replace(/[^ -~]/g, (letter) => LOOKALIKES.get(letter) ?? letter);
+}
+
+/** "l'ange" and "Prophet's" are two words each; "Qur'an" is one. */
+export function settleApostrophes(text: string): string {
+  return text
+    .replace(/[‘’ʼʻʾʿ`]/g, "'")
+    .replace(ELISION, '$1 ')
+    .replaceAll("'", '');
+}
+
+export function splitWords(text: string): Word[] {
+  const visible = unveil(text);
+  // Capitals tell the honorific in "Nuh (as)" from the word "as", so a shouted text loses its own.
+  const prepared = settleApostrophes(
+    (/\p{Ll}/u.test(visible) ? visible : visible.toLowerCase())
+      .replace(EMPHASIS, '$1')
+      .replaceAll('’', "'")
+      .replace(SPACED_LETTERS, (letters) => letters.replace(/[ ._-]/g, '').toUpperCase())
+      .replace(BRACKETED_INITIALS, (initials) => initials.replace('.', '').toUpperCase()),
+  );
+
+  const words: Word[] = [];
+  let sentence = 0;
+  for (const [, typed] of prepared.matchAll(PIECE)) {
+    if (typed) words.push({ typed, plain: plainSpelling(typed), sentence });
+    else sentence += 1;
+  }
+  return words;
+}
+
+export const isChinese = (text: string) => /\p{sc=Han}/u.test(text);
