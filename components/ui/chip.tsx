@@ -50,9 +50,15 @@ export function Chip({
   );
 }
 
-export function ChipGroup({ label, children }: { label: string; children: ReactNode }) {
+interface ChipGroupProps {
+  label: string;
+  role?: 'radiogroup' | 'group';
+  children: ReactNode;
+}
+
+export function ChipGroup({ label, role = 'radiogroup', children }: ChipGroupProps) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role={role} aria-label={label} style={styles.group}>
       {children}
     </View>
   );

@@ -2,12 +2,14 @@ import { useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/layout';
+import { clamp } from '@/lib/playback/clamp';
 import { useTheme } from '@/lib/theme/theme';
 
 import { LeftToRight } from './left-to-right';
 import { ProgressBar } from './progress';
 
 const THUMB = 18;
+const STOP = 8;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const STEPS: Partial<Record<string, number>> = {
   increment: 1,
@@ -31,6 +33,8 @@ interface SliderProps {
   /** When the finger lifts. */
   onCommit?: (value: number) => void;
   disabled?: boolean;
+  /** Shows a dot at each step, and comes to rest only on those. */
+  stops?: boolean;
 }
 
 export function Slider({
@@ -43,12 +47,14 @@ export function Slider({
   onChange,
   onCommit,
   disabled,
+  stops,
 }: SliderProps) {
   const { colors } = useTheme();
   const track = useRef({ pageX: 0, width: 1 });
   const [dragged, setDragged] = useState<number>();
 
-  const within = (wanted: number) => Math.min(max, Math.max(min, wanted));
+  const snapped = (wanted: number) => (stops ? min + Math.round((wanted - min) / step) * step : wanted);
+  const within = (wanted: number) => clamp(snapped(wanted), min, max);
   const fraction = max > min ? (within(dragged ?? value) - min) / (max - min) : 0;
   const valueAt = ({ nativeEvent }: GestureResponderEvent) =>
     within(min + ((nativeEvent.pageX - track.current.pageX) / track.current.width) * (max - min));
@@ -103,7 +109,7 @@ export function Slider({
       style={[styles.slider, disabled && styles.disabled]}
     >
       <View style={styles.untouchable}>
-        <ProgressBar value={fraction} />
+        {stops ? <Stops count={(max - min) / step + 1} /> : <ProgressBar value={fraction} />}
       </View>
       <View style={[styles.rail, styles.untouchable]}>
         <View style={{ flex: fraction }} />
@@ -116,7 +122,20 @@ export function Slider({
   );
 }
 
+function Stops({ count }: { count: number }) {
+  const dot = [styles.stop, { backgroundColor: useTheme().colors.muted }];
+  return (
+    <View style={styles.stops}>
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} style={dot} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  stops: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: (THUMB - STOP) / 2 },
+  stop: { width: STOP, height: STOP, borderRadius: STOP / 2 },
   slider: { height: TOUCH_TARGET, alignSelf: 'stretch', justifyContent: 'center' },
   untouchable: { pointerEvents: 'none' },
   rail: { position: 'absolute', width: '100%', height: '100%', flexDirection: 'row', alignItems: 'center' },

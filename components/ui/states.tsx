@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -14,18 +13,32 @@ import { Icon, type IconName } from './icon';
 import { ProgressRing } from './progress';
 import { Text } from './text';
 
+interface Action {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+  loading?: boolean;
+}
+
 interface EmptyStateProps {
   title: string;
   message: string;
-  action?: { label: string; onPress: () => void; disabled?: boolean; loading?: boolean };
+  action?: Action;
+  otherAction?: Action;
   /** Shown in place of the picture. */
   icon?: IconName;
   /** Any text: the picture is drawn from it, as a cover is from its story's id. */
   picture?: string;
-  children?: ReactNode;
 }
 
-export function EmptyState({ title, message, action, icon, picture = 'empty', children }: EmptyStateProps) {
+export function EmptyState({
+  title,
+  message,
+  action,
+  otherAction,
+  icon,
+  picture = 'no-stories',
+}: EmptyStateProps) {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   return (
@@ -44,7 +57,7 @@ export function EmptyState({ title, message, action, icon, picture = 'empty', ch
         {message}
       </Text>
       {action && <Button {...action} style={[styles.narrow, styles.action]} />}
-      {children}
+      {otherAction && <Button {...otherAction} variant="outline" style={styles.narrow} />}
     </View>
   );
 }

@@ -1,0 +1,27 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '@/components/ui/dialog';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+
+/** Asks before the back arrow, the Back button or a swipe throws typed text away. */
+export function LeaveGuard({ active }: { active: boolean }) {
+  const { t } = useTranslation('children');
+  const navigation = useAppNavigation();
+  const [wayOut, setWayOut] = useState<NavigationAction>();
+  usePreventRemove(active, ({ data }) => setWayOut(data.action));
+
+  return (
+    <Dialog
+      visible={wayOut !== undefined}
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+      destructive
+      onConfirm={() => wayOut && navigation.dispatch(wayOut)}
+      onCancel={() => setWayOut(undefined)}
+    />
+  );
+}

@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CoverThumbnail } from '@/components/cover/cover-thumbnail';
+import { StageRing } from '@/components/generating/progress-card';
+import { useCardStyle } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { radius, space } from '@/constants/layout';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useOnline } from '@/hooks/use-online';
+import { useRetryStory } from '@/hooks/use-retry-story';
+import { formatFacts } from '@/lib/i18n/format';
+import { useLanguage } from '@/lib/i18n/i18n';
+import type { StorySummary } from '@shared/contracts/stories';
+
+import { PlayButton } from './play-button';
+import { useStoryTitle } from './use-story-title';
+
+const COVER = 56;
+
+interface StoryRowProps {
+  story: StorySummary;
+  /** A further line under the title. */
+  note?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function StoryRow({ story, note, trailing }: StoryRowProps) {
+  const { t } = useTranslation(['library', 'create', 'common']);
+  const navigation = useAppNavigation();
+  const interfaceLanguage = useLanguage();
+  const card = useCardStyle();
+  const { title, names, language } = useStoryTitle(story);
+  const { status } = story;
+
+  function describe() {
+    if (status === 'failed') return t('story.failed');
+    if (status !== 'ready') return t(`create:generating.${status}`);
+    const count = Math.max(1, Math.round((story.durationSec ?? 0) / 60));
+    return formatFacts([names, t('common:minutes', { count })], interfaceLanguage);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        onPress={() =>
+          navigation.navigate(status === 'ready' ? 'Player' : 'Generating', { storyId: story.id })
+        }
+        style={styles.story}
+      >
+        {status === 'failed' ? (
+          <View style={[card, styles.noCover]}>
+            <Icon name="nights-stay" color="muted" />
+          </View>
+        ) : (
+          <CoverThumbnail storyId={story.id} size={COVER} />
+        )}
+        <View style={styles.words}>
+          <Text weight="bold" language={language} align="start" numberOfLines={3}>
+            {title}
+          </Text>
+          <Text variant="small" color="muted" numberOfLines={3}>
+            {describe()}
+          </Text>
+          {note}
+        </View>
+      </Touchable>
+      {status === 'ready' && <PlayButton story={story} variant="outline" />}
+      {status === 'failed' && <RetryButton story={story} />}
+      {status !== 'ready' && status !== 'failed' && <StageRing stage={status} />}
+      {trailing}
+    </View>
+  );
+}
+
+function RetryButton({ story }: { story: StorySummary }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { retry, isPending } = useRetryStory();
+  return (
+    <IconButton
+      icon="refresh"
+      variant="outline"
+      label={t('actions.retry')}
+      loading={isPending}
+      disabled={!online}
+      onPress={() => retry(story)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  story: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 7,
+    paddingEnd: space.sm,
+  },
+  noCover: {
+    width: COVER,
+    height: COVER,
+    borderRadius: radius.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  words: { flex: 1 },
+});
