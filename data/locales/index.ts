@@ -1,3 +1,4 @@
+import { ar } from './ar';
 import { en } from './en';
 
-export const locales = { en };
+export const locales = { en, ar };
