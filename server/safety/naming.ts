@@ -138,13 +138,18 @@ export function namesEveryChild(names: string[], words: Word[], language: Langua
     if (sameScript && !scripts.en.test(name)) return false;
     const viaChinese = language === 'zh' || isChinese(name);
     const sounds = viaChinese ? CHINESE_SOUNDS : SOUNDS;
-    const heard = [...new Set(possibleNames(free, language).map((run) => consonants(run, sounds)))];
+    const heard = possibleNames(free, language).map((run) => ({ run, sound: consonants(run, sounds) }));
     return options.some((option) => {
       const wanted = consonants(option, sounds);
-      // Youssef may stand for Yusuf, but two consonants fit too many other words.
-      if (sameScript) return wanted.length >= 3 && heard.includes(wanted);
+      // Youssef may stand for Yusuf, but Safa may not.
+      if (sameScript) {
+        const initial = option.charAt(0).toUpperCase();
+        return (
+          wanted.length > 1 && heard.some(({ run, sound }) => sound === wanted && run.startsWith(initial))
+        );
+      }
       const slack = wanted.length >= 4 || /th|dh|ث/i.test(option) ? 1 : 0;
-      return heard.some((sound) => distance(sound, wanted) <= slack);
+      return heard.some(({ sound }) => distance(sound, wanted) <= slack);
     });
   });
 }

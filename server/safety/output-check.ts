@@ -33,11 +33,11 @@ function countCues(matches: Matches, list: string): number {
   for (const { first, last } of matches.find(list).sort((a, b) => a.first - b.first || b.last - a.last)) {
     if (first <= covered) continue;
     covered = last;
-    // The opening letters tell "monster" and "monsters" for one cue.
+    // Going by opening letters, past the Arabic article, makes "monster" and "monsters" one cue.
     cues.add(
       matches.words
         .slice(first, last + 1)
-        .map(({ plain }) => plain.slice(0, 5))
+        .map(({ plain }) => plain.replace(/^[وب]?ال/, '').slice(0, 5))
         .join(' '),
     );
   }
