@@ -1,5 +1,6 @@
 import { ar } from './ar';
 import { en } from './en';
+import { es } from './es';
 import { fr } from './fr';
 
-export const locales = { en, ar, fr };
+export const locales = { en, ar, fr, es };
