@@ -2,5 +2,6 @@ import { ar } from './ar';
 import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';
+import { pt } from './pt';
 
-export const locales = { en, ar, fr, es };
+export const locales = { en, ar, fr, es, pt };
