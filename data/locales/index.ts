@@ -1,7 +1,8 @@
 import { ar } from './ar';
+import { de } from './de';
 import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';
 import { pt } from './pt';
 
-export const locales = { en, ar, fr, es, pt };
+export const locales = { en, ar, fr, es, pt, de };
