@@ -3,6 +3,7 @@ import { de } from './de';
 import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';
+import { hi } from './hi';
 import { pt } from './pt';
 
-export const locales = { en, ar, fr, es, pt, de };
+export const locales = { en, ar, fr, es, pt, de, hi };
