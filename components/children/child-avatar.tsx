@@ -1,19 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
 import { useTheme } from '@/lib/theme/theme';
 import type { Gender } from '@shared/enums';
 
 const looks = {
-  boy: { icon: 'face-6', fill: 'selected', edge: 'border', ink: 'primary' },
-  girl: { icon: 'face-3', fill: 'notice', edge: 'noticeBorder', ink: 'onNotice' },
+  boy: { fill: 'selected', edge: 'outline', ink: 'primary' },
+  girl: { fill: 'notice', edge: 'gold', ink: 'onNotice' },
 } as const;
 
-export function ChildAvatar({ gender, size = 44 }: { gender: Gender; size?: number }) {
+/** A child's initial or, without a name, a plain figure. Like the covers, it has no face. */
+export function ChildAvatar({
+  name = '',
+  gender,
+  size = 44,
+}: {
+  name?: string;
+  gender: Gender;
+  size?: number;
+}) {
   const { colors } = useTheme();
-  const { icon, fill, edge, ink } = looks[gender];
+  const { fill, edge, ink } = looks[gender];
+  const initial = /\p{L}/u.exec(name)?.[0].toUpperCase();
   return (
     <View
+      aria-hidden
       style={[
         styles.avatar,
         {
@@ -25,7 +37,19 @@ export function ChildAvatar({ gender, size = 44 }: { gender: Gender; size?: numb
         },
       ]}
     >
-      <Icon name={icon} size={Math.round(size * 0.6)} color={ink} />
+      {initial ? (
+        <Text
+          variant="storyTitle"
+          size={Math.round(size * 0.44)}
+          color={ink}
+          align="center"
+          allowFontScaling={false}
+        >
+          {initial}
+        </Text>
+      ) : (
+        <Icon name={gender} size={Math.round(size * 0.8)} color={ink} />
+      )}
     </View>
   );
 }

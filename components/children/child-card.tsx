@@ -13,7 +13,7 @@ export function ChildCard({ child, onPress }: { child: Child; onPress: () => voi
   const { t } = useTranslation('children');
   return (
     <Touchable onPress={onPress} style={[useCardStyle(), styles.card]}>
-      <ChildAvatar gender={child.gender} size={56} />
+      <ChildAvatar name={child.name} gender={child.gender} size={56} />
       <View style={styles.words}>
         <Text variant="heading">{child.name}</Text>
         <Text variant="small">{t('age', { count: child.age })}</Text>

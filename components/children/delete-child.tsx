@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/dialog';
 import { IconButton } from '@/components/ui/icon-button';
+import { useAfterClose } from '@/components/ui/use-after-close';
 import { useDeleteChild } from '@/hooks/use-children';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useOnline } from '@/hooks/use-online';
@@ -14,6 +15,7 @@ export function DeleteChild({ child, onDeleted }: { child: Child; onDeleted: () 
   const online = useOnline();
   const deletion = useDeleteChild();
   const [isAsking, setAsking] = useState(false);
+  const { closeThen, onClosed } = useAfterClose(() => setAsking(false));
 
   function ask() {
     deletion.reset();
@@ -31,7 +33,8 @@ export function DeleteChild({ child, onDeleted }: { child: Child; onDeleted: () 
         destructive
         loading={deletion.isPending}
         error={deletion.error ? errorText(deletion.error) : undefined}
-        onConfirm={() => deletion.mutate(child.id, { onSuccess: onDeleted })}
+        onConfirm={() => deletion.mutate(child.id, { onSuccess: () => closeThen(onDeleted) })}
+        onClosed={onClosed}
         onCancel={() => setAsking(false)}
       />
     </>

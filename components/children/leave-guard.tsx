@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/dialog';
+import { useAfterClose } from '@/components/ui/use-after-close';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 /** Asks before the back arrow, the Back button or a swipe throws typed text away. */
@@ -10,6 +11,7 @@ export function LeaveGuard({ active }: { active: boolean }) {
   const { t } = useTranslation('children');
   const navigation = useAppNavigation();
   const [wayOut, setWayOut] = useState<NavigationAction>();
+  const { closeThen, onClosed } = useAfterClose(() => setWayOut(undefined));
   usePreventRemove(active, ({ data }) => setWayOut(data.action));
 
   return (
@@ -20,7 +22,8 @@ export function LeaveGuard({ active }: { active: boolean }) {
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
       destructive
-      onConfirm={() => wayOut && navigation.dispatch(wayOut)}
+      onConfirm={() => wayOut && closeThen(() => navigation.dispatch(wayOut))}
+      onClosed={onClosed}
       onCancel={() => setWayOut(undefined)}
     />
   );

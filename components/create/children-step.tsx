@@ -64,7 +64,7 @@ export function ChildrenStep() {
             multiple
             label={item.name}
             description={t('children:age', { count: item.age })}
-            picture={<ChildAvatar gender={item.gender} />}
+            picture={<ChildAvatar name={item.name} gender={item.gender} />}
             selected={ids.includes(item.id)}
             onPress={() => toggle(item.id)}
           />

@@ -6,6 +6,7 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { ScreenHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet, SheetAction } from '@/components/ui/sheet';
+import { useAfterClose } from '@/components/ui/use-after-close';
 import { space } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDraft } from '@/hooks/use-draft';
@@ -19,6 +20,7 @@ export function CreateHeader() {
   const navigation = useAppNavigation();
   const { step, previousStep, isWorthKeeping } = useDraft();
   const [isLeaving, setLeaving] = useState(false);
+  const { closeThen, onClosed } = useAfterClose(() => setLeaving(false));
   const position = steps.indexOf(step) + 1;
 
   useFocusEffect(
@@ -63,9 +65,23 @@ export function CreateHeader() {
           />
         ))}
       </View>
-      <Sheet visible={isLeaving} title={t('leave.title')} onClose={() => setLeaving(false)}>
-        <SheetAction icon="bookmark-border" label={t('leave.keep')} onPress={navigation.goBack} />
-        <SheetAction icon="delete-outline" label={t('leave.discard')} danger onPress={discard} />
+      <Sheet
+        visible={isLeaving}
+        title={t('leave.title')}
+        onClose={() => setLeaving(false)}
+        onClosed={onClosed}
+      >
+        <SheetAction
+          icon="bookmark-border"
+          label={t('leave.keep')}
+          onPress={() => closeThen(navigation.goBack)}
+        />
+        <SheetAction
+          icon="delete-outline"
+          label={t('leave.discard')}
+          danger
+          onPress={() => closeThen(discard)}
+        />
       </Sheet>
     </>
   );

@@ -5,6 +5,7 @@ import { ChoiceRow } from '@/components/ui/choice-row';
 import { List } from '@/components/ui/list';
 import { SearchField } from '@/components/ui/search-field';
 import { EmptyState } from '@/components/ui/states';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { useDraft } from '@/hooks/use-draft';
 import { formatList } from '@/lib/i18n/format';
 import { useLanguage } from '@/lib/i18n/i18n';
@@ -16,6 +17,8 @@ import { CategoryChips } from './category-chips';
 import { StepScreen } from './step-screen';
 import { StepTitle } from './step-title';
 import { useLimitedChoice } from './use-limited-choice';
+
+const capitalised = (word?: string) => word?.replace(/[a-z]/i, (letter) => letter.toUpperCase());
 
 export function ValuesStep() {
   const { t } = useTranslation('create');
@@ -31,6 +34,8 @@ export function ValuesStep() {
     setCategory(undefined);
   }
 
+  // On a small phone, the keyboard leaves room for the field and its results alone.
+  const needsRoom = useIsCramped() && query !== '';
   const found = chosenFirst(searchValues(query, language, category), leading);
 
   return (
@@ -40,17 +45,19 @@ export function ValuesStep() {
         initialNumToRender={8}
         ListHeaderComponent={
           <>
-            <StepTitle
-              title={t('values.title')}
-              hint={t('values.hint', { names: formatList(childNames, language) })}
-            />
+            {!needsRoom && (
+              <StepTitle
+                title={t('values.title')}
+                hint={t('values.hint', { names: formatList(childNames, language) })}
+              />
+            )}
             <SearchField
               label={t('values.search')}
               placeholder={t('values.searchPlaceholder')}
               value={query}
               onChangeText={search}
             />
-            <CategoryChips selected={category} onChoose={setCategory} />
+            {!needsRoom && <CategoryChips selected={category} onChoose={setCategory} />}
           </>
         }
         renderItem={({ item }) => (
@@ -58,7 +65,7 @@ export function ValuesStep() {
             multiple
             label={item.labels[language]}
             // A transliteration spells the Arabic word, which an Arabic reader already has.
-            description={language === 'ar' ? undefined : item.transliteration}
+            description={language === 'ar' ? undefined : capitalised(item.transliteration)}
             selected={ids.includes(item.id)}
             onPress={() => toggle(item.id)}
           />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { useAccount } from '@/hooks/use-account';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -13,6 +14,7 @@ export function HomeHeader() {
   const { t } = useTranslation(['home', 'common']);
   const { colors } = useTheme();
   const navigation = useAppNavigation();
+  const isCramped = useIsCramped();
   const account = useAccount().data;
 
   return (
@@ -21,7 +23,7 @@ export function HomeHeader() {
         <Text variant="small" color="muted">
           {t('greeting')}
         </Text>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" size={isCramped ? 20 : undefined}>
           {t('title')}
         </Text>
       </View>

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StoryMarks } from '@/components/stories/story-marks';
 import { StoryRow } from '@/components/stories/story-row';
 import { useStoryTitle } from '@/components/stories/use-story-title';
 import { IconButton } from '@/components/ui/icon-button';
@@ -22,7 +21,7 @@ export const LibraryRow = memo(function LibraryRow({ story, onAsk }: LibraryRowP
     <SwipeToDelete onSwiped={() => onAsk({ story, about: 'delete' })}>
       <StoryRow
         story={story}
-        note={<StoryMarks story={story} />}
+        detailed
         trailing={
           <IconButton
             icon="more-vert"

@@ -1,8 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStoryTitle } from '@/components/stories/use-story-title';
 import { Sheet, SheetAction } from '@/components/ui/sheet';
+import { useAfterClose } from '@/components/ui/use-after-close';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useOnline } from '@/hooks/use-online';
@@ -30,16 +30,7 @@ export function StoryOptions({ story, visible, onClose, onDelete }: StoryOptions
   const isUpNext = useIsUpNext(story.id);
   const needsConnection = useOnline() ? {} : { disabled: true, description: t('actions.needsConnection') };
 
-  // A choice is carried out once the sheet has gone, since some of them present a dialog or a screen.
-  const chosen = useRef<() => void>(undefined);
-  function choose(action: () => void) {
-    chosen.current = action;
-    onClose();
-  }
-  function carryOut() {
-    chosen.current?.();
-    chosen.current = undefined;
-  }
+  const { closeThen, onClosed } = useAfterClose(onClose);
 
   function toggleFavourite() {
     favouring.mutate(
@@ -55,30 +46,30 @@ export function StoryOptions({ story, visible, onClose, onDelete }: StoryOptions
   }
 
   return (
-    <Sheet visible={visible} title={title} onClose={onClose} onClosed={carryOut}>
+    <Sheet visible={visible} title={title} onClose={onClose} onClosed={onClosed}>
       {story.status === 'ready' && (
         <>
           <SheetAction
             icon="menu-book"
             label={t('actions.read')}
-            onPress={() => choose(() => navigation.navigate('ReadAlong', { storyId: story.id }))}
+            onPress={() => closeThen(() => navigation.navigate('ReadAlong', { storyId: story.id }))}
           />
           <SheetAction
             icon={story.favourite ? 'favorite' : 'favorite-border'}
             label={t(story.favourite ? 'actions.unfavourite' : 'actions.favourite')}
-            onPress={() => choose(toggleFavourite)}
+            onPress={() => closeThen(toggleFavourite)}
             {...needsConnection}
           />
           <SheetAction
             icon={isUpNext ? 'playlist-remove' : 'playlist-add'}
             label={t(isUpNext ? 'actions.unqueue' : 'actions.queue')}
-            onPress={() => choose(toggleUpNext)}
+            onPress={() => closeThen(toggleUpNext)}
           />
           <SheetAction
             icon="auto-awesome"
             label={t('create:sequel.action')}
             description={t('create:sequel.cost', { count: STORY_COST })}
-            onPress={() => choose(() => startSequel(story))}
+            onPress={() => closeThen(() => startSequel(story))}
             {...needsConnection}
           />
         </>
@@ -87,7 +78,7 @@ export function StoryOptions({ story, visible, onClose, onDelete }: StoryOptions
         icon="delete-outline"
         label={t('actions.delete')}
         danger
-        onPress={() => choose(onDelete)}
+        onPress={() => closeThen(onDelete)}
         {...needsConnection}
       />
     </Sheet>

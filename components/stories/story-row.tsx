@@ -13,36 +13,26 @@ import { radius, space } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useOnline } from '@/hooks/use-online';
 import { useRetryStory } from '@/hooks/use-retry-story';
-import { formatFacts } from '@/lib/i18n/format';
-import { useLanguage } from '@/lib/i18n/i18n';
 import type { StorySummary } from '@shared/contracts/stories';
 
 import { PlayButton } from './play-button';
+import { StoryFacts } from './story-facts';
 import { useStoryTitle } from './use-story-title';
 
 const COVER = 56;
 
 interface StoryRowProps {
   story: StorySummary;
-  /** A further line under the title. */
-  note?: ReactNode;
+  detailed?: boolean;
   trailing?: ReactNode;
 }
 
-export function StoryRow({ story, note, trailing }: StoryRowProps) {
-  const { t } = useTranslation(['library', 'create', 'common']);
+export function StoryRow({ story, detailed, trailing }: StoryRowProps) {
+  const { t } = useTranslation(['library', 'create']);
   const navigation = useAppNavigation();
-  const interfaceLanguage = useLanguage();
   const card = useCardStyle();
   const { title, names, language } = useStoryTitle(story);
   const { status } = story;
-
-  function describe() {
-    if (status === 'failed') return t('story.failed');
-    if (status !== 'ready') return t(`create:generating.${status}`);
-    const count = Math.max(1, Math.round((story.durationSec ?? 0) / 60));
-    return formatFacts([names, t('common:minutes', { count })], interfaceLanguage);
-  }
 
   return (
     <View style={styles.row}>
@@ -63,10 +53,13 @@ export function StoryRow({ story, note, trailing }: StoryRowProps) {
           <Text weight="bold" language={language} align="start" numberOfLines={3}>
             {title}
           </Text>
-          <Text variant="small" color="muted" numberOfLines={3}>
-            {describe()}
-          </Text>
-          {note}
+          {status === 'ready' ? (
+            <StoryFacts story={story} names={names} detailed={detailed} />
+          ) : (
+            <Text variant="small" color="muted">
+              {t(status === 'failed' ? 'story.failed' : `create:generating.${status}`)}
+            </Text>
+          )}
         </View>
       </Touchable>
       {status === 'ready' && <PlayButton story={story} variant="outline" />}

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: 14,
     borderRadius: radius.chip,
     borderWidth: 1,
   },

@@ -46,7 +46,12 @@ export function Field({
           <Count used={countCharacters(props.value ?? '')} max={maxCharacters} />
         )}
       </View>
-      <View style={[frame, error !== undefined && { borderColor: colors.danger }]}>
+      <View
+        style={[
+          frame,
+          error !== undefined && { borderColor: colors.danger, backgroundColor: colors.surface },
+        ]}
+      >
         <TextInput
           aria-label={label}
           aria-invalid={error !== undefined}

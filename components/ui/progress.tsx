@@ -83,7 +83,7 @@ export function ProgressRing({ value, size = TOUCH_TARGET, color = 'gold', child
           <Circle
             {...ring}
             stroke={colors[color]}
-            strokeLinecap="round"
+            strokeLinecap={value === 0 ? 'butt' : 'round'}
             strokeDasharray={[length * toFraction(value ?? SPINNING_ARC), length]}
           />
         </Svg>

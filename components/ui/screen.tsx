@@ -1,18 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode, Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, space } from '@/constants/layout';
 import { useDirection } from '@/lib/i18n/i18n';
 import { useTheme } from '@/lib/theme/theme';
+
+import { FormScroll } from './form-scroll';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -24,7 +19,6 @@ interface ScreenProps {
   /** The tab bar already keeps clear of the home bar. */
   inTabs?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -35,7 +29,6 @@ export function Screen({
   padded = true,
   inTabs,
   contentStyle,
-  scrollRef,
   children,
 }: ScreenProps) {
   const { colors, isDark } = useTheme();
@@ -59,14 +52,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {header}
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            style={styles.fill}
-            contentContainerStyle={content}
-          >
-            {children}
-          </ScrollView>
+          <FormScroll style={content}>{children}</FormScroll>
         ) : (
           <View style={[styles.fill, content]}>{children}</View>
         )}

@@ -10,7 +10,7 @@ import {
 } from '@/constants/typography';
 import { withDirection } from '@/lib/i18n/bidi';
 import { useLanguage } from '@/lib/i18n/i18n';
-import { directionOf, scriptOf } from '@/lib/i18n/languages';
+import { directionOf, scriptOf, scriptOfName } from '@/lib/i18n/languages';
 import { useFont } from '@/lib/theme/fonts';
 import { useTheme } from '@/lib/theme/theme';
 import type { Language } from '@shared/enums';
@@ -44,7 +44,8 @@ export function Text({
   const { colors } = useTheme();
   const layout = useLayoutDirection();
   const interfaceLanguage = useLanguage();
-  const script = scriptOf(language ?? interfaceLanguage);
+  const words = typeof children === 'string' ? children : '';
+  const script = scriptOfName(words) ?? scriptOf(language ?? interfaceLanguage);
   const type = typeScale[variant];
   const font = useFont(script, type.face, weight ?? type.weight);
 
@@ -69,7 +70,7 @@ export function Text({
         style,
       ]}
     >
-      {typeof children === 'string' ? withDirection(children, direction) : children}
+      {words ? withDirection(words, direction) : children}
     </NativeText>
   );
 }

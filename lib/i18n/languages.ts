@@ -18,6 +18,12 @@ const scripts: Partial<Record<Language, Script>> = { ar: 'arabic', hi: 'devanaga
 
 export const scriptOf = (language: Language): Script => scripts[language] ?? 'latin';
 
+/** For a name that stands alone in a script other than the interface's. */
+export function scriptOfName(text: string): Script | undefined {
+  if (/^[\u0600-\u06ff][\u0600-\u06ff -]*$/.test(text)) return 'arabic';
+  if (/^[\u0900-\u097f][\u0900-\u097f -]*$/.test(text)) return 'devanagari';
+}
+
 export const directionOf = (language: Language): Direction =>
   scriptOf(language) === 'arabic' ? 'rtl' : 'ltr';
 
