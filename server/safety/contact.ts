@@ -32,7 +32,8 @@ const SITE_ENDING =
   /^www\.|\/|\.(?:com?\.\w\w|com|org|net|edu|gov|info|io|app|xyz|biz|tv|fr|uk|br|pt|cn|mx|pk|ae|eg|dz|ch)$/i;
 const HANDLE =
   /(?<![a-z\d])@[a-z_][\w.]{2,}|(?<![\p{L}\d])@\p{L}{2,}|[\w.]{2} ?@ ?[a-z-]{2,30} ?[.,] ?(?:com|org|net)\b/iu;
-const USER_NAME = /[a-z\d]_[a-z\d]|[a-z]{3}[.-]?\d{2}|[a-z]\d{4}|[a-z]{2}\.[a-z]{3}/i;
+const USER_NAME = /[a-z\d]_[a-z\d]|[a-z]{3}[.-]?\d{2}|[a-z]\d{4}|[a-z]{2}\.[a-z]{3}|: ?[a-z][\w.]{3,30}$/i;
+const BRITISH_POSTCODE = /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/;
 
 /** Counting, up or down and in any even step, or a times table. */
 function isCounting(run: string): boolean {
@@ -74,6 +75,7 @@ export function hasContactDetails(typed: string, matches: Matches): boolean {
   return (
     matches.has('contact') ||
     HANDLE.test(text) ||
+    BRITISH_POSTCODE.test(text) ||
     (USER_NAME.test(text) && matches.has('platform')) ||
     hasLink(text, matches) ||
     hasPhoneNumber(text, matches)

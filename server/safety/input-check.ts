@@ -22,11 +22,10 @@ export function checkInput({ field, text, language, childNames = [] }: ContentCh
   const likely = field === 'name' ? [] : likelyVocabularies(words, language);
   const matches = matchVocabulary(words, ({ file, ambiguous }) => !ambiguous || likely.includes(file));
 
+  matches.excuse(matches.find('innocent'));
   if (hasContactDetails(text, matches)) return 'contact';
 
-  matches.excuse(
-    ['innocent', 'everydayPhrase', field === 'name' ? 'givenName' : 'familyLife'].flatMap(matches.find),
-  );
+  matches.excuse(['everydayPhrase', field === 'name' ? 'givenName' : 'familyLife'].flatMap(matches.find));
   excuseNames(childNames, matches);
 
   if (matches.has('profanity')) return 'profanity';

@@ -57,23 +57,29 @@ export function createMatcher(grammar: Grammar) {
       for (const { pattern } of spellings) record(pattern, position, position);
     });
 
-    function nearnessTo(pattern: Pattern, reach: Combination['reach']): (lead: Span) => boolean {
+    /** For any span, where the pattern begins within reach of it. */
+    function startsNear(pattern: Pattern, reach: Combination['reach']): (lead: Span) => number[] {
       const starts = new Set(occurrences(pattern).map(({ first }) => first));
       return ({ first, last }) => {
+        const near: number[] = [];
         for (let at = first - REACH[reach]; starts.size > 0 && at <= last + REACH[reach]; at += 1) {
-          const outside = at < first || at > last;
-          if (outside && starts.has(at) && (reach === 'passage' || sameSentence(at, first))) return true;
+          if (starts.has(at) && (reach === 'passage' || sameSentence(at, first))) near.push(at);
         }
-        return false;
+        return near;
       };
     }
 
     function combined({ lead, beside, unless, reach }: Combination): Span[] {
       let leads = occurrences(lead);
-      for (const part of [...beside, ...unless]) {
+      for (const part of beside) {
         if (leads.length === 0) break;
-        const isNear = nearnessTo(part, reach);
-        leads = leads.filter((span) => isNear(span) !== unless.includes(part));
+        const near = startsNear(part, reach);
+        leads = leads.filter((span) => near(span).some((at) => at < span.first || at > span.last));
+      }
+      for (const part of unless) {
+        if (leads.length === 0) break;
+        const near = startsNear(part, reach);
+        leads = leads.filter((span) => near(span).length === 0);
       }
       return leads;
     }

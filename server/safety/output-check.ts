@@ -57,6 +57,8 @@ function contentFault(matches: Matches): OutputFault | null {
   if (countCues(matches, 'solemn') >= CUES_FOR_SCRIPTURE) return 'scripture';
   if (matches.has('figureInStory')) return 'sacred_figure';
   if (matches.has('violence') || matches.has('violenceInStory')) return 'violence';
+
+  matches.excuse(matches.find('reassurance'));
   if (matches.has('frightening') || hasMood(matches, 'eerie')) return 'frightening';
   if (matches.has('shaming') || hasMood(matches, 'scorn')) return 'shaming';
   return matches.has('coarse') ? 'profanity' : null;
@@ -73,7 +75,7 @@ function readPassage(text: string, { language, children }: StoryBrief) {
     ),
   );
 
-  matches.excuse(['innocent', 'everydayPhrase', 'reassurance'].flatMap(matches.find));
+  matches.excuse(['innocent', 'everydayPhrase'].flatMap(matches.find));
   excuseNames(names, matches);
 
   let fault = contentFault(matches);

@@ -2,7 +2,7 @@ import { foldForSearch } from '@shared/text';
 
 import lookalikes from '@/data/safety/lookalikes.json';
 
-/** A word of the text. Each Chinese character, and each Chinese comma, counts as one. */
+/** A word of the text. A Chinese character counts as one, and so does a pause, such as a dash. */
 export interface Word {
   typed: string;
   /** Without case, accents or vowel marks. */
@@ -19,11 +19,15 @@ const LOOKALIKES = new Map(
 const LETTER = String.raw`(?:(?!\p{sc=Han})[\p{L}\p{M}\p{N}])`;
 /** Signs inside a word may stand for letters: s@lope, sh!t, m*rde, f***. */
 const WORD = String.raw`[$@]?${LETTER}+(?:(?:[*#@$]+|!(?=\p{Ll}))${LETTER}+)*(?:\*{2,}|\$+)?`;
-const PIECE = new RegExp(String.raw`(\p{sc=Han}|(?<=\p{sc=Han})[,、;:]|${WORD})|[.!?。؟।\n]`, 'gu');
+const PIECE = new RegExp(String.raw`(\p{sc=Han}|[—،]|(?<=\p{sc=Han})[,、;:]|${WORD})|[.!?。؟।\n]`, 'gu');
 
 const SPACED_LETTERS =
   /(?<![\p{L}\p{M}\p{N}'*])[a-zء-ي](?:([ ._-])[a-zء-ي](?:\1[a-zء-ي])+|\.[a-z])(?![\p{L}\p{M}\p{N}'*])/giu;
 const BRACKETED_INITIALS = /\( ?[a-z]{2,4}\.? ?\)/gi;
+/** These full stops end no sentence: "Hz. Ali", "Av. Brasil", "Hauptstr. 12". */
+const ABBREVIATING_STOP = /(?<=\b(?:hz|st|av|avda))\.|\.(?= ?\d)/gi;
+/** Keeps `"Trust in Allah," said Mama` from reading as "Allah said". */
+const END_OF_SPEECH = /,["'”]|[!?] ?["'“”»](?=,? \p{Ll})|["“],|[”»–]/g;
 const ELISION = /(?<!\p{L})(\p{L}{0,5}qu|[cdjlmnst])'|'(?=(?:s|ll|re)(?!\p{L}))/giu;
 const EMPHASIS = /(?<![\p{L}*])\*{1,3}([^*\n]{1,200})\*{1,3}(?![\p{L}*])/gu;
 
@@ -52,6 +56,8 @@ export function splitWords(text: string): Word[] {
     (/\p{Ll}/u.test(visible) ? visible : visible.toLowerCase())
       .replace(EMPHASIS, '$1')
       .replaceAll('’', "'")
+      .replace(END_OF_SPEECH, '—')
+      .replace(ABBREVIATING_STOP, ' ')
       .replace(SPACED_LETTERS, (letters) => letters.replace(/[ ._-]/g, '').toUpperCase())
       .replace(BRACKETED_INITIALS, (initials) => initials.replace('.', '').toUpperCase()),
   );
