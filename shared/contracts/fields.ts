@@ -44,7 +44,7 @@ export function typedNumber({ min, max }: { min: number; max: number }) {
     .regex(/^\d+$/, outOfRange)
     .transform(Number);
   return z
-    .union([z.number(), digits], outOfRange)
+    .union([z.number(outOfRange), digits], outOfRange)
     .pipe(z.int(outOfRange).min(min, outOfRange).max(max, outOfRange));
 }
 
