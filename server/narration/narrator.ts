@@ -57,6 +57,6 @@ export function createNarrator(storyteller: Pick<Storyteller, 'narrate'>): Narra
         return Buffer.from(mp3);
       };
     },
-    close: () => encoders.destroy(),
+    close: () => encoders.close({ force: true }),
   };
 }

@@ -1,6 +1,6 @@
 import type { Language } from '@shared/enums';
 
-export interface NamedChild {
+interface NamedChild {
   name: string;
   spokenName: string;
 }

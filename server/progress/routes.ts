@@ -12,7 +12,7 @@ import type { Database } from '../db/database';
 import { idParams } from '../http/id-params';
 import { type Route, route } from '../http/route';
 import { noSuchStory, requireReadyStory } from '../stories/ownership';
-import { presentStory, summaryColumns } from '../stories/story-columns';
+import { storySummary } from '../stories/story-views';
 
 export const presentProgress = (row: typeof playbackProgress.$inferSelect): Progress => ({
   ...row,
@@ -28,7 +28,7 @@ const laterListening = {
 
 export function progressRoutes(db: Database): Route[] {
   const latest = db
-    .select({ progress: getTableColumns(playbackProgress), story: summaryColumns })
+    .select({ progress: getTableColumns(playbackProgress), story: storySummary })
     .from(playbackProgress)
     .innerJoin(stories, eq(stories.id, playbackProgress.storyId))
     .where(eq(playbackProgress.accountId, sql.placeholder('accountId')))
@@ -68,9 +68,7 @@ export function progressRoutes(db: Database): Route[] {
       returns: latestProgressSchema.optional(),
       async handle({ accountId }) {
         const [row] = await latest.execute({ accountId });
-        if (!row) return undefined;
-        const story = presentStory({ ...row.story, positionSec: row.progress.positionSec });
-        return { ...presentProgress(row.progress), story };
+        return row && { ...presentProgress(row.progress), story: row.story };
       },
     }),
   ];

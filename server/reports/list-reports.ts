@@ -8,7 +8,7 @@ import { stories, storyReports } from '@/drizzle/schema/stories';
 import { readDatabaseUrl } from '../config';
 import { connectOnce } from '../db/connect';
 import { exitWithError } from '../process';
-import { storyText } from '../stories/story-columns';
+import { storyText } from '../stories/story-views';
 
 /** Oldest first, so that the newest is nearest the prompt. `--text` adds each story's text. */
 async function listReports() {

@@ -5,7 +5,7 @@ import { type Challenge, findChallenge, findValue } from '@shared/catalogue';
 import type { StoryBrief } from '@shared/storyteller';
 
 import type { Database } from '../db/database';
-import { type StoryRow, storyText } from './story-columns';
+import { type StoryRow, storyText } from './story-views';
 
 const RECENT_TITLES = 10;
 

@@ -14,11 +14,10 @@ import { lockOwnAccount, spendOnStory } from '../credits/ledger';
 import type { Database, Transaction } from '../db/database';
 import { ApiError } from '../http/api-error';
 import { deadlineIn, type Deadlines } from './deadlines';
-import { selectWholeStories } from './library';
 import { requireReadyStory } from './ownership';
 import { enqueueStory } from './queue';
 import { searchTextOf } from './search-text';
-import { presentStory, summaryColumns } from './story-columns';
+import { wholeStory } from './story-views';
 
 interface StoryRequest extends NewStory {
   accountId: string;
@@ -27,10 +26,11 @@ interface StoryRequest extends NewStory {
 
 async function findEarlier(tx: Transaction, { accountId, idempotencyKey }: StoryRequest) {
   if (!idempotencyKey) return undefined;
-  const [story] = await selectWholeStories(tx).where(
-    and(eq(stories.accountId, accountId), eq(stories.idempotencyKey, idempotencyKey)),
-  );
-  return story;
+  const [row] = await tx
+    .select({ story: wholeStory })
+    .from(stories)
+    .where(and(eq(stories.accountId, accountId), eq(stories.idempotencyKey, idempotencyKey)));
+  return row?.story;
 }
 
 function requireCatalogueIds({ valueIds, challengeId }: StoryRequest) {
@@ -57,13 +57,11 @@ export function createStory(db: Database, deadlines: Deadlines, request: StoryRe
   return db.transaction(async (tx) => {
     const account = await lockOwnAccount(tx, request.accountId);
     const earlier = await findEarlier(tx, request);
-    if (earlier) return presentStory(earlier);
+    if (earlier) return earlier;
 
     requireCatalogueIds(request);
     const featured = await loadChildren(tx, request);
-    const previousPart = request.sequelOf
-      ? await requireReadyStory(tx, account.id, request.sequelOf, 'sequelOf')
-      : null;
+    if (request.sequelOf) await requireReadyStory(tx, account.id, request.sequelOf, 'sequelOf');
     // Profiles passed when they were saved, but the rules may have grown since.
     featured.forEach(requireFitChild);
     const childNames = featured.map((child) => child.name);
@@ -71,7 +69,7 @@ export function createStory(db: Database, deadlines: Deadlines, request: StoryRe
 
     const id = randomUUID();
     await spendOnStory(account, id);
-    const [story] = await tx
+    const [created] = await tx
       .insert(stories)
       .values({
         ...request,
@@ -83,16 +81,9 @@ export function createStory(db: Database, deadlines: Deadlines, request: StoryRe
         searchText: searchTextOf('', featured),
         deadlineAt: deadlineIn(deadlines.queueMs),
       })
-      .returning(summaryColumns);
-    assert(story);
+      .returning({ story: wholeStory });
+    assert(created);
     await enqueueStory(tx, id);
-    return presentStory({
-      ...story,
-      positionSec: 0,
-      text: '',
-      paragraphStartsSec: [],
-      previousPart,
-      nextParts: [],
-    });
+    return created.story;
   });
 }

@@ -9,7 +9,7 @@ import { checkPassage, checkStory, type OutputFault } from '../safety/output-che
 import type { Lifecycle } from './lifecycle';
 import { plainParagraphs, plainTitle } from './plain-text';
 import { startRecording } from './recorder';
-import type { StoryRow } from './story-columns';
+import type { StoryRow } from './story-views';
 
 /** Room for four long names. Anything longer is a paragraph in the title's place. */
 const MAX_TITLE_CHARACTERS = 200;
@@ -49,7 +49,7 @@ export async function makeDraft(
       words += countWords(text, brief.language);
       const fault = words > limits.storyWords.max ? 'too_long' : checkPassage(text, brief);
       if (fault) return fault;
-      await lifecycle.addParagraph(story, paragraphs.length, text);
+      await lifecycle.addParagraph(story, text);
       paragraphs.push(text);
       recording.add(text, pacing);
     }

@@ -1,7 +1,7 @@
 import type { StoryEvent } from '@shared/contracts/stories';
 import type { StoryStatus } from '@shared/enums';
 
-import type { StoryRow } from './story-columns';
+import type { StoryRow } from './story-views';
 
 export interface StoryState extends Pick<StoryRow, 'status' | 'failureReason' | 'draft' | 'title'> {
   paragraphs: string[];

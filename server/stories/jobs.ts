@@ -8,7 +8,7 @@ import { loadBrief } from './brief';
 import { makeDraft, type Workshop } from './draft';
 import { isUnfinished, StoryClosedError } from './lifecycle';
 import { NarrationError } from './recorder';
-import type { StoryRow } from './story-columns';
+import type { StoryRow } from './story-views';
 
 /** A story that fails the output check is written once more. */
 const DRAFTS = 2;

@@ -1,39 +1,17 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 
-import { playbackProgress, stories } from '@/drizzle/schema/stories';
+import { stories } from '@/drizzle/schema/stories';
 import { idField } from '@shared/contracts/fields';
 import type { Story, storyListQuerySchema, StoryPage } from '@shared/contracts/stories';
 
-import type { Database, Queryable } from '../db/database';
+import type { Database } from '../db/database';
 import { ApiError } from '../http/api-error';
 import { isOwnStory, noSuchStory } from './ownership';
 import { searchPatterns } from './search-text';
-import { presentStory, storyText, summaryColumns } from './story-columns';
+import { storySummary, wholeStory } from './story-views';
 
 const PAGE_SIZE = 30;
-
-const positionSec = sql<number>`coalesce(${playbackProgress.positionSec}, 0)`;
-const itsProgress = eq(playbackProgress.storyId, stories.id);
-
-const part = alias(stories, 'part');
-const partsWhere = (link: SQL) => sql`select json_build_object('id', ${part.id}, 'title', ${part.title})
-  from ${stories} ${part} where ${link} and ${part.status} <> 'failed' order by ${part.createdAt}`;
-
-/** With their text, and links to the parts before and after. */
-export const selectWholeStories = (db: Queryable) =>
-  db
-    .select({
-      ...summaryColumns,
-      positionSec,
-      text: storyText,
-      paragraphStartsSec: stories.paragraphStartsSec,
-      previousPart: sql<Story['previousPart']>`(${partsWhere(eq(part.id, stories.sequelOf))})`,
-      nextParts: sql<Story['nextParts']>`to_json(array(${partsWhere(eq(part.sequelOf, stories.id))}))`,
-    })
-    .from(stories)
-    .leftJoin(playbackProgress, itsProgress);
 
 /** The time and id of a page's last story, so that deleting or adding stories never shifts the next page. */
 const cursorSchema = z.tuple([z.string().regex(/^\d{1,14}$/), idField]);
@@ -49,15 +27,16 @@ function readCursor(cursor?: string) {
 /** The reads behind every launch, so their queries are built and planned once. */
 export function createLibrary(db: Database) {
   const owner = sql.placeholder('accountId');
-  const one = selectWholeStories(db)
+  const one = db
+    .select({ story: wholeStory })
+    .from(stories)
     .where(isOwnStory(owner, sql.placeholder('id')))
     .prepare('story');
 
   const preparePage = (name: string, filter?: SQL) =>
     db
-      .select({ ...summaryColumns, positionSec })
+      .select({ story: storySummary })
       .from(stories)
-      .leftJoin(playbackProgress, itsProgress)
       .where(
         and(
           eq(stories.accountId, owner),
@@ -74,9 +53,9 @@ export function createLibrary(db: Database) {
 
   return {
     async read(accountId: string, id: string): Promise<Story> {
-      const [story] = await one.execute({ accountId, id });
-      if (!story) throw noSuchStory();
-      return presentStory(story);
+      const [row] = await one.execute({ accountId, id });
+      if (!row) throw noSuchStory();
+      return row.story;
     },
 
     async list(
@@ -85,11 +64,9 @@ export function createLibrary(db: Database) {
     ): Promise<StoryPage> {
       const page = favourite ? favourites : everything;
       const rows = await page.execute({ accountId, patterns: searchPatterns(q), ...readCursor(cursor) });
-      const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-      return {
-        items: rows.slice(0, PAGE_SIZE).map(presentStory),
-        nextCursor: last && `${last.createdAt.getTime()}_${last.id}`,
-      };
+      const items = rows.slice(0, PAGE_SIZE).map(({ story }) => story);
+      const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
+      return { items, nextCursor: last && `${Date.parse(last.createdAt)}_${last.id}` };
     },
   };
 }

@@ -1,18 +1,18 @@
-import { and, eq, gt, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 import { stories, storyParagraphs } from '@/drizzle/schema/stories';
 import type { FailureReason, StoryStatus } from '@shared/enums';
 
 import { lockAccount, type LockedAccount, refundStory } from '../credits/ledger';
-import type { Queryable } from '../db/database';
+import type { Database, Queryable } from '../db/database';
 import { mp3Seconds } from '../narration/mp3-format';
 import type { Platform } from '../platform';
 import { saveAudio } from './audio-store';
 import { deadlineIn, type Deadlines } from './deadlines';
 import { announce } from './notices';
 import { searchTextOf } from './search-text';
-import type { StoryRow } from './story-columns';
+import type { StoryRow } from './story-views';
 
 type StoryKey = Pick<StoryRow, 'id' | 'accountId'>;
 type Changes = PgUpdateSetSource<typeof stories>;
@@ -31,15 +31,35 @@ export const isUnfinished = isNotNull(stories.deadlineAt);
 const isStill = (status: StoryStatus) =>
   and(eq(stories.status, status), gt(stories.deadlineAt, sql`clock_timestamp()`));
 
-const change = (db: Queryable, id: string, condition: SQL | undefined, changes: Changes) =>
+const change = (db: Queryable, id: string | Placeholder, condition: SQL | undefined, changes: Changes) =>
   db
     .update(stories)
     .set(changes)
     .where(and(eq(stories.id, id), condition));
 
+/** One statement, because every open stream waits on this step. */
+function prepareAppendParagraph(db: Database) {
+  const counted = db.$with('counted').as(
+    change(db, sql.placeholder('id'), isStill('writing'), {
+      paragraphCount: sql`${stories.paragraphCount} + 1`,
+    }).returning({ id: stories.id, count: stories.paragraphCount }),
+  );
+  const paragraph = {
+    storyId: counted.id,
+    index: sql`${counted.count} - 1`.as('index'),
+    text: sql`${sql.placeholder('text')}`.as('text'),
+  };
+  return db
+    .with(counted)
+    .insert(storyParagraphs)
+    .select(db.select(paragraph).from(counted))
+    .prepare('append_paragraph');
+}
+
 /** Every step names the state that it expects, so of two processes that race, one does nothing. */
 export function createLifecycle(platform: Platform, deadlines: Deadlines) {
   const { db, log } = platform;
+  const appendParagraph = prepareAppendParagraph(db);
 
   async function whileWriting(
     { id }: StoryKey,
@@ -89,10 +109,11 @@ export function createLifecycle(platform: Platform, deadlines: Deadlines) {
     setTitle: (story: StoryRow, title: string) =>
       whileWriting(story, { title, searchText: searchTextOf(title, story.childSnapshot) }),
 
-    addParagraph: (story: StoryKey, index: number, text: string) =>
-      whileWriting(story, { paragraphCount: index + 1 }, (tx) =>
-        tx.insert(storyParagraphs).values({ storyId: story.id, index, text }),
-      ),
+    async addParagraph({ id }: StoryKey, text: string) {
+      const { rowCount } = await appendParagraph.execute({ id, text });
+      if (!rowCount) throw new StoryClosedError();
+      await announce(platform, id);
+    },
 
     beginNextDraft: (story: StoryRow) =>
       whileWriting(

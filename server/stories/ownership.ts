@@ -16,16 +16,12 @@ export const storyNotReady = (field?: string) =>
   new ApiError('story_not_ready', 'That story is not ready.', { field });
 
 export async function requireOwnStory(db: Queryable, accountId: string, id: string, field?: string) {
-  const [story] = await db
-    .select({ status: stories.status, title: stories.title })
-    .from(stories)
-    .where(isOwnStory(accountId, id));
+  const [story] = await db.select({ status: stories.status }).from(stories).where(isOwnStory(accountId, id));
   if (!story) throw noSuchStory(field);
   return story;
 }
 
 export async function requireReadyStory(db: Queryable, accountId: string, id: string, field?: string) {
-  const { status, title } = await requireOwnStory(db, accountId, id, field);
+  const { status } = await requireOwnStory(db, accountId, id, field);
   if (status !== 'ready') throw storyNotReady(field);
-  return { id, title };
 }

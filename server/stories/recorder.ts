@@ -2,7 +2,8 @@ import { mp3Seconds } from '../narration/mp3-format';
 import type { Narrator } from '../narration/narrator';
 import { spokenNameSwapper } from '../narration/spoken-names';
 import type { Recording } from './lifecycle';
-import type { StoryRow } from './story-columns';
+import { plainTitle } from './plain-text';
+import type { StoryRow } from './story-views';
 
 export class NarrationError extends Error {}
 
@@ -10,7 +11,11 @@ export class NarrationError extends Error {}
 export function startRecording(narrator: Narrator, story: StoryRow, draft: AbortController) {
   const { language, voice, childSnapshot, childDetails } = story;
   const withSpokenNames = spokenNameSwapper(
-    childSnapshot.map(({ name }, index) => ({ name, spokenName: childDetails?.[index]?.spokenName ?? '' })),
+    childSnapshot.map(({ name }, index) => ({
+      // As the story shows it: without the emoji that a parent may have added.
+      name: plainTitle(name) || name,
+      spokenName: childDetails?.[index]?.spokenName ?? '',
+    })),
     language,
   );
   const say = narrator.begin(draft.signal);

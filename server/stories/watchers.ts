@@ -5,7 +5,7 @@ import { stories } from '@/drizzle/schema/stories';
 import type { Platform } from '../platform';
 import type { StoryState } from './events';
 import { listenForChanges } from './notices';
-import { paragraphList } from './story-columns';
+import { paragraphList } from './story-views';
 
 /** For what no notice tells: a process that died between commit and notice, or a deleted account. */
 const POLL_MS = 5000;
@@ -17,7 +17,9 @@ type Watcher = (state: StoryState | undefined) => void;
 /** However many streams are open, a process has one listening connection and one read in flight. */
 export function startWatching(platform: Platform) {
   const { id, status, failureReason, draft, title } = stories;
-  const states = platform.db
+  // Not on the requests' pool, where open streams would queue behind a rush of new ones.
+  const states = platform
+    .openPool(1)
     .select({ id, status, failureReason, draft, title, paragraphs: paragraphList })
     .from(stories)
     .where(sql`${id} = any(${sql.placeholder('ids')})`)

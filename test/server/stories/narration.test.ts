@@ -88,6 +88,11 @@ describe('narration', () => {
       expect(JSON.stringify(kept)).not.toContain('feathers');
     },
   );
+
+  it('says a name that was saved with an emoji as the parent spelt it', async () => {
+    await makeStory(world.parent, { name: 'Aisha 🌸', spokenName: 'Eyesha' });
+    expect(storyteller.calls.passages[0].text).toBe('Eyesha and the Garden Lantern');
+  });
 });
 
 describe('a story’s audio', () => {
