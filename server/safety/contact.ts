@@ -29,7 +29,7 @@ const DECIMAL = /^\d\.\d+$/;
 
 /** A missing space makes "pintar.es" or "bed.so" look like a site; these endings are not words. */
 const SITE_ENDING =
-  /^www\.|\/|\.(?:com?\.\w\w|com|org|net|edu|gov|info|io|app|xyz|biz|tv|fr|uk|br|pt|cn|mx|pk|ae|eg|dz|ch)$/i;
+  /\/|\.(?:com?\.\w\w|com|org|net|edu|gov|info|io|app|xyz|biz|tv|fr|uk|br|pt|cn|mx|pk|ae|eg|dz|ch)$/i;
 const HANDLE =
   /(?<![a-z\d])@[a-z_][\w.]{2,}|(?<![\p{L}\d])@\p{L}{2,}|[\w.]{2} ?@ ?[a-z-]{2,30} ?[.,] ?(?:com|org|net)\b/iu;
 const USER_NAME = /[a-z\d]_[a-z\d]|[a-z]{3}[.-]?\d{2}|[a-z]\d{4}|[a-z]{2}\.[a-z]{3}|: ?[a-z][\w.]{3,30}$/i;
@@ -62,6 +62,7 @@ function hasPhoneNumber(text: string, matches: Matches): boolean {
 }
 
 function hasLink(text: string, matches: Matches): boolean {
+  if (/\bwww\.\w|https?:\/\//i.test(text)) return true;
   if (!/[.:]\S/.test(text)) return false;
   // Chinese puts no space around a link.
   return findLinks(text.replace(/[^\p{sc=Latin} -~]/gu, ' ')).some(

@@ -36,7 +36,9 @@ export function likelyVocabularies(words: Word[], appLanguage?: Language): strin
   const most = Math.max(...counts.map(({ count }) => count));
   const leaders = counts.filter(({ count }) => count === most).map(({ file }) => file);
   const expected = leaders.filter((file) => appLanguage && file.startsWith(appLanguage));
-  return leaders.length === 1 ? leaders : expected;
+  const likely = leaders.length === 1 ? leaders : expected;
+  // Latin letters that belong to none of these are mostly English, as in Hinglish.
+  return likely.some((file) => ['fr', 'es', 'pt', 'de'].includes(file)) ? likely : [...likely, 'en'];
 }
 
 /** Names and phrases of faith belong to every language: leave them out of `words`. */

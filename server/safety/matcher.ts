@@ -86,7 +86,12 @@ export function createMatcher(grammar: Grammar) {
 
     function occurrences(pattern: Pattern): Span[] {
       const found = spans.get(pattern)?.filter(({ first, last }) => !excused[first] && !excused[last]) ?? [];
-      return found.concat(grammar.combinations.get(pattern)?.flatMap(combined) ?? []);
+      for (const combination of pattern.combinations) {
+        const { lead } = combination;
+        if (!spans.has(lead) && lead.combinations.length === 0) continue;
+        for (const span of combined(combination)) found.push(span);
+      }
+      return found;
     }
 
     const find = (list: string) => occurrences(listNamed(grammar, list));

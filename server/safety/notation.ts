@@ -4,6 +4,8 @@ import { isChinese, plainSpelling, settleApostrophes } from './words';
 export interface Pattern {
   choices: Pattern[];
   phrases: { before: Pattern; gap: number; whole: Pattern }[];
+  /** A list's entries that are judged only when the list is asked for. */
+  combinations: Combination[];
 }
 
 /** An entry whose parts may come in any order, or that other words cancel. */
@@ -25,7 +27,6 @@ export interface Grammar {
   /** Keyed as the vocabulary spells them, stars included. */
   spellings: Map<string, Spelling[]>;
   lists: Map<string, Pattern>;
-  combinations: Map<Pattern, Combination[]>;
 }
 
 type Origin = Omit<Spelling, 'pattern'>;
@@ -33,7 +34,7 @@ type Origin = Omit<Spelling, 'pattern'>;
 const GAP_WORDS = 3;
 const GAP_CHARACTERS = 5;
 
-const newPattern = (): Pattern => ({ choices: [], phrases: [] });
+const newPattern = (): Pattern => ({ choices: [], phrases: [], combinations: [] });
 
 function anyOf(options: Pattern[]): Pattern {
   const [only] = options;
@@ -58,13 +59,21 @@ function withEndings(word: string): string[] {
   return ['', ...endings.split('/')].flatMap((ending) => withEndings(word.replace(group, ending)));
 }
 
+/** On a keyboard without umlauts, "töten" is typed "toeten". */
+function withoutUmlauts(word: string): string[] {
+  const typed = word
+    .normalize('NFD')
+    .replace(/([aou])\u0308/gi, '$1e')
+    .normalize();
+  return typed === word.normalize() ? [word] : [word, typed];
+}
+
 /** Compiles vocabulary files, whose notation docs/content-checks.md explains. Lists of one name are joined. */
 export function compileVocabulary(files: Record<string, Record<string, string[]>>): Grammar {
   const names = Object.values(files).flatMap((lists) => Object.keys(lists));
   const grammar: Grammar = {
     spellings: new Map(),
     lists: new Map(names.map((name) => [name, newPattern()])),
-    combinations: new Map(),
   };
 
   function word(text: string, origin: Origin): Pattern {
@@ -90,7 +99,10 @@ export function compileVocabulary(files: Record<string, Record<string, string[]>
   }
 
   function term(text: string, origin: Origin): Pattern {
-    const options = text.split(/\/(?![^(]*\))/).flatMap(withEndings);
+    const options = text
+      .split(/\/(?![^(]*\))/)
+      .flatMap(withEndings)
+      .flatMap(withoutUmlauts);
     return anyOf(options.map((each) => option(each, origin)));
   }
 
@@ -121,9 +133,7 @@ export function compileVocabulary(files: Record<string, Record<string, string[]>
       // A list that is named alone brings its own combinations along.
       if (!/^<\w+>$/.test(first)) return;
     }
-    const combinations = grammar.combinations.get(list) ?? [];
-    grammar.combinations.set(list, combinations);
-    combinations.push({
+    list.combinations.push({
       lead,
       beside: beside.map((part) => phrase(part, origin)),
       unless: unless.map((part) => phrase(part, origin)),

@@ -27,7 +27,7 @@ const BRACKETED_INITIALS = /\( ?[a-z]{2,4}\.? ?\)/gi;
 /** These full stops end no sentence: "Hz. Ali", "Av. Brasil", "Hauptstr. 12". */
 const ABBREVIATING_STOP = /(?<=\b(?:hz|st|av|avda))\.|\.(?= ?\d)/gi;
 /** Keeps `"Trust in Allah," said Mama` from reading as "Allah said". */
-const END_OF_SPEECH = /,["'”]|[!?] ?["'“”»](?=,? \p{Ll})|["“],|[”»–]/g;
+const END_OF_SPEECH = /,["'”]|[!?] ?["'“”»](?=,? \p{Ll})|["“],|[”»–]/gu;
 const ELISION = /(?<!\p{L})(\p{L}{0,5}qu|[cdjlmnst])'|'(?=(?:s|ll|re)(?!\p{L}))/giu;
 const EMPHASIS = /(?<![\p{L}*])\*{1,3}([^*\n]{1,200})\*{1,3}(?![\p{L}*])/gu;
 
