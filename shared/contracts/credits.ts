@@ -21,7 +21,6 @@ export const creditsSchema = z.object({
   items: z.array(ledgerRowSchema),
   nextCursor: z.string().optional(),
 });
-export type Credits = z.infer<typeof creditsSchema>;
 
 export const purchaseClaimSchema = z.object({
   productId: z.enum(productIds),
