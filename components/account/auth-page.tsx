@@ -18,7 +18,7 @@ interface Props {
 export function AuthPage({ title, intro, footer, children }: Props) {
   return (
     <ThemeScope name="night">
-      <Screen header={<ScreenHeader />} footer={footer}>
+      <Screen header={<ScreenHeader />} footer={footer} contentStyle={styles.column}>
         <View style={styles.heading}>
           <Text role="heading" variant="storyTitle" color="primary" align="center">
             {title}
@@ -34,4 +34,7 @@ export function AuthPage({ title, intro, footer, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: space.sm, marginBottom: space.md } });
+const styles = StyleSheet.create({
+  column: { justifyContent: 'center' },
+  heading: { gap: space.sm, marginBottom: space.md },
+});

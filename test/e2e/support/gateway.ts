@@ -25,7 +25,7 @@ export async function startGateway(apiUrl: string) {
 
       const { method, headers } = request;
       const upstream = forward(apiUrl + request.url, { method, headers, agent: false }, (answer) => {
-        response.writeHead(answer.statusCode, answer.headers).flushHeaders();
+        response.writeHead(answer.statusCode ?? 502, answer.headers).flushHeaders();
         answer.on('error', () => response.destroy()).pipe(response);
       });
       request.pipe(upstream).on('error', () => response.destroy());

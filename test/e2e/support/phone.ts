@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { apiClient } from '../../support/api';
 import { startGateway } from './gateway';
 
-function removeWhatHermesLacks() {
+export function removeWhatHermesLacks() {
   for (const feature of ['PluralRules', 'Segmenter', 'ListFormat', 'RelativeTimeFormat'])
-    delete Intl[feature];
+    Reflect.deleteProperty(Intl, feature);
 }
 
 /** A page that stands for one phone. `faults` collects console errors, crashes and calls to other hosts. */
