@@ -27,17 +27,17 @@ const LAYOUT = `<!doctype html>
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>{{title}} · Layluna</title>
+<title>{{title}} · {{siteName}}</title>
 <style>${STYLE}</style>
 </head>
 <body>
 <header>
 <svg width="26" height="26" viewBox="0 0 24 24" aria-hidden="true"><path fill="currentColor" d="M10 2.2A10 10 0 1 0 21.8 14 8.5 8.5 0 0 1 10 2.2Z"/></svg>
-Layluna
+{{siteName}}
 </header>
 <main><h1>{{title}}</h1>{{>content}}</main>
 <footer>
-<nav aria-label="Layluna">
+<nav aria-label="{{siteName}}">
 <a href="privacy?lang={{language}}">{{links.privacy}}</a>
 <a href="delete-account?lang={{language}}">{{links.deleteAccount}}</a>
 </nav>
@@ -75,7 +75,7 @@ function renderPage<View extends { title: string }>(language: Language, content:
   };
   return Mustache.render(
     LAYOUT,
-    { ...view, language, direction: directionOf(language), links, languageLinks },
+    { ...view, siteName: pages.siteName, language, direction: directionOf(language), links, languageLinks },
     { content },
   );
 }
