@@ -30,7 +30,11 @@ const config: ExpoConfig = {
       { ios: { CFBundleDisplayName: name }, android: { app_name: name } },
     ]),
   ),
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,

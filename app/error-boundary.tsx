@@ -1,9 +1,11 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/states';
 import { space } from '@/constants/layout';
+import { queryClient } from '@/lib/offline/query-client';
 import { useTheme } from '@/lib/theme/theme';
 
 function WayBack({ onPress }: { onPress: () => void }) {
@@ -27,9 +29,15 @@ export class ErrorBoundary extends Component<{ children: ReactNode }> {
 
   static getDerivedStateFromError = () => ({ hasFailed: true });
 
+  startAgain = () => {
+    // The cause may be in the stored cache, and would come back with it. Offline, it is all that the family has.
+    if (onlineManager.isOnline()) queryClient.removeQueries();
+    this.setState({ hasFailed: false });
+  };
+
   render() {
     if (!this.state.hasFailed) return this.props.children;
-    return <WayBack onPress={() => this.setState({ hasFailed: false })} />;
+    return <WayBack onPress={this.startAgain} />;
   }
 }
 

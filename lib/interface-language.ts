@@ -28,7 +28,8 @@ onSignOut(() => (hasFollowedAccount = false));
 
 async function remember(next: Choice) {
   choice = next;
-  await storedChoice.write(next);
+  // On a full disk the choice still holds until the app closes.
+  await storedChoice.write(next).catch(() => undefined);
 }
 
 async function show(language: Language) {

@@ -3,7 +3,7 @@ import { type DataTag, hashKey, QueryClient, type QueryKey } from '@tanstack/rea
 import { isTransient } from '@/lib/api/api-error';
 import { onSignOut } from '@/lib/session/session';
 
-const FRESH_FOR_MS = 30_000;
+export const FRESH_FOR_MS = 30_000;
 const RETRIES = 2;
 
 export const queryClient = new QueryClient({

@@ -5,7 +5,7 @@ import { getStory, listStories } from '@/lib/api/stories';
 import { type Story, type StoryPage, type StorySummary, storySummarySchema } from '@shared/contracts/stories';
 
 import { FIRST_PAGE, latestProgressQuery, refreshBalance } from './queries';
-import { onFetched, queryClient } from './query-client';
+import { FRESH_FOR_MS, onFetched, queryClient } from './query-client';
 
 export const storyKeys = { lists: ['stories'], details: ['story'] } as const;
 
@@ -39,6 +39,7 @@ export const storyQuery = (storyId: string) =>
         throw error;
       }
     },
+    staleTime: ({ state: { data } }) => (data && isUnfinished(data) ? 0 : FRESH_FOR_MS),
   });
 
 export const storiesIn = (list: StoryList | undefined) => list?.pages.flatMap((page) => page.items) ?? [];

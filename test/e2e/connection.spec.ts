@@ -76,3 +76,24 @@ test('a story deleted on another phone leaves this one’s cache', async ({ page
   await expect(shown(page, 'Create your first story')).toBeVisible();
   await expect.poll(phone.stored).not.toContain(story.title);
 });
+
+test('a stored copy that breaks a screen leads to a way back, not to a crash at every launch', async ({
+  page,
+  phone,
+  parent,
+}) => {
+  const story = await parent.addStory();
+  await phone.launch(parent);
+  await expect.poll(phone.stored).toContain(story.title);
+  await page.goto(`${phone.network.url}/blank`);
+  await page.evaluate(() => {
+    localStorage['account/cache'] = localStorage['account/cache'].replaceAll('childSnapshot', 'damaged');
+  });
+
+  await phone.launch();
+  await expect(shown(page, 'Your stories are safe.')).toBeVisible();
+  expect(phone.faults.splice(0)).not.toEqual([]);
+  await button(page, 'Back to the start').click();
+
+  await expect(shown(page, story.title)).toBeVisible();
+});
