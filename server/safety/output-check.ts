@@ -44,9 +44,12 @@ function countCues(matches: Matches, list: string): number {
   return cues.size;
 }
 
-function hasMood(matches: Matches, list: string): boolean {
+/** Hints are everyday words, such as "locked" or "too late". Two are worth a cue, but only beside one. */
+function hasMood(matches: Matches, cueList: string, hintList: string): boolean {
+  const cues = countCues(matches, cueList);
+  if (cues === 0) return false;
   const softened = Math.min(countCues(matches, 'comfort'), MOST_CUES_SOFTENED);
-  return countCues(matches, list) - softened >= CUES_FOR_A_MOOD;
+  return cues + countCues(matches, hintList) / 2 - softened >= CUES_FOR_A_MOOD;
 }
 
 function contentFault(matches: Matches): OutputFault | null {
@@ -57,10 +60,11 @@ function contentFault(matches: Matches): OutputFault | null {
   if (countCues(matches, 'solemn') >= CUES_FOR_SCRIPTURE) return 'scripture';
   if (matches.has('figureInStory')) return 'sacred_figure';
   if (matches.has('violence') || matches.has('violenceInStory')) return 'violence';
+  if (hasMood(matches, 'bloodshed', 'rough')) return 'violence';
 
   matches.excuse(matches.find('reassurance'));
-  if (matches.has('frightening') || hasMood(matches, 'eerie')) return 'frightening';
-  if (matches.has('shaming') || hasMood(matches, 'scorn')) return 'shaming';
+  if (matches.has('frightening') || hasMood(matches, 'eerie', 'uneasy')) return 'frightening';
+  if (matches.has('shaming') || hasMood(matches, 'scorn', 'stern')) return 'shaming';
   return matches.has('coarse') ? 'profanity' : null;
 }
 

@@ -1,5 +1,8 @@
 import type { Word } from './words';
 
+/** Arabizi digits turn up among Arabic letters too. */
+const ARABIC_DIGIT_LETTERS: Record<string, string> = { 3: 'ع', 5: 'خ', 6: 'ط', 7: 'ح', 9: 'ق' };
+
 const SIGN_LETTERS: Record<string, string> = {
   0: 'o',
   1: 'i',
@@ -19,23 +22,30 @@ const ARABIC_PREFIXES: [RegExp, string][] = [
   [/^(?:[بل](?=...)|ك(?=ال..)|[سهح](?=[يتنا]...))/, ''],
   [/^ال(?=..)/, ''],
 ];
-const ARABIC_PRONOUN = /(?<=...)(?:هما|ها|هم|هن|كم|نا|ني|ه|ك)$/;
+/** Attached pronouns, and the accusative. */
+const ARABIC_SUFFIXES = [/(?<=...)(?:هما|ها|هم|هن|كم|نا|ني|ه|ك)$/, /(?<=...)ا$/];
+
+const ARABIC_VOWEL_MARKS = /[\u064b-\u0652]/g;
 
 function arabicReadings(plain: string): string[] {
-  const stems = [plain];
+  const stems = [plain.replace(/\d/g, (digit) => ARABIC_DIGIT_LETTERS[digit] ?? digit)];
   for (const [prefix, replacement] of ARABIC_PREFIXES) {
     stems.push(...stems.filter((stem) => prefix.test(stem)).map((stem) => stem.replace(prefix, replacement)));
   }
-  return stems.flatMap((stem) => [stem, stem.replace(ARABIC_PRONOUN, '')]);
+  return stems.flatMap((stem) => [stem, ...ARABIC_SUFFIXES.map((suffix) => stem.replace(suffix, ''))]);
 }
 
 /** Every vocabulary word that a typed word may stand for. */
 export function readingsOf({ typed, plain }: Word): Set<string> {
   const spellings = [plain];
+  if (plain.includes('*')) spellings.push(plain.replaceAll('*', ''));
   if (/[a-z]/.test(plain) && /[\d@$!]/.test(plain)) {
     spellings.push(plain.replace(/[\d@$!]/g, (sign) => SIGN_LETTERS[sign] ?? sign));
     // An inner sign may hide any letter: f@ck, f4ck.
-    spellings.push(plain.replace(/(?<=[a-z])[04@!](?=[a-z]{2})/g, '*'), ...plain.split('!'));
+    spellings.push(
+      plain.replace(/(?<=[a-z])[04@!](?=[a-z]{2})/g, '*'),
+      ...plain.split(/!|(?<=[a-z]{3})2(?=[a-z]{3})/),
+    );
   }
   if (/(\p{L})\1\1/u.test(plain)) {
     const stretched = /(\p{L})\1{2,}/gu;
@@ -45,5 +55,5 @@ export function readingsOf({ typed, plain }: Word): Set<string> {
   }
   const readings = new Set(/[ء-ي]/.test(plain) ? spellings.flatMap(arabicReadings) : spellings);
   if (/^\d+(?:[a-z]|bis|st|nd|rd|th)?$/.test(plain)) readings.add('#');
-  return readings.add(`=${typed}`).add(`=${typed.toLowerCase()}`);
+  return readings.add(`=${typed}`).add(`=${typed.toLowerCase().replace(ARABIC_VOWEL_MARKS, '')}`);
 }

@@ -18,7 +18,7 @@ const LOOKALIKES = new Map(
 
 const LETTER = String.raw`(?:(?!\p{sc=Han})[\p{L}\p{M}\p{N}])`;
 /** Signs inside a word may stand for letters: s@lope, sh!t, m*rde, f***. */
-const WORD = String.raw`[$@]?${LETTER}+(?:(?:[*#@$]+|!(?=\p{Ll}))${LETTER}+)*(?:\*{2,}|\$+)?`;
+const WORD = String.raw`[$@]?${LETTER}+(?:(?:[*#@$]+|!(?=\p{Ll}))${LETTER}+)*[*$]*`;
 const PIECE = new RegExp(String.raw`(\p{sc=Han}|[—،]|(?<=\p{sc=Han})[,、;:]|${WORD})|[.!?。؟।\n]`, 'gu');
 
 const SPACED_LETTERS =
