@@ -55,6 +55,7 @@ export default async function createStoryteller(environment = process.env): Prom
       if (!writer) throw new Error('This process writes no stories, because STORY_WORKERS is 0.');
       return writeStory(brief, {
         accepts: options.accepts,
+        takesRequests: writer.info.takesRequests,
         random: seededRandom(randomUUID()),
         complete: (request) => writingFirst.write(writer.call(request, options.signal)),
       });

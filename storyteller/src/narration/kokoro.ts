@@ -13,7 +13,6 @@ import { type Casting, voiceModels } from './voice-table';
 const SAMPLE_RATE = 24_000;
 /** The model takes 510, but hurries long before that. */
 const MAX_PHONEMES = 300;
-/** A style's first half sets the sound of the voice, and its second half the rhythm and melody. */
 const STYLE_SIZE = 256;
 const BOUNDARY_TOKEN = 0;
 
@@ -33,14 +32,17 @@ export async function loadKokoro(folder: string, hardware: Hardware): Promise<Sp
     );
   }
 
-  async function blend({ timbre, delivery = timbre }: Casting, phonemes: number) {
-    const style = await styleOf(delivery, phonemes);
-    style.set((await styleOf(timbre, phonemes)).subarray(0, STYLE_SIZE / 2));
-    return new Tensor(style, [1, STYLE_SIZE]);
+  async function blend({ sources }: Casting, phonemes: number) {
+    const styles = await Promise.all(sources.map((name) => styleOf(name, phonemes)));
+    const sum = styles.reduce((total, style) => total.map((value, at) => value + (style[at] ?? 0)));
+    return new Tensor(
+      sum.map((value) => value / styles.length),
+      [1, STYLE_SIZE],
+    );
   }
 
   return async function* speak({ text, language, casting }) {
-    const british = casting.timbre.startsWith('b');
+    const british = casting.sources[0].startsWith('b');
     const tokenize = (breath: string) =>
       [...phonemise(breath, language, british)].flatMap((sign) => vocab[sign] ?? []);
 

@@ -1,5 +1,8 @@
-/** How it sounds (broad IPA), its Arabic with vowel marks, and its Latin spellings with commas between. */
-export type Entry = [sounds: string, arabic: string, spellings: string];
+/**
+ * How it sounds (broad IPA), its Arabic with vowel marks, its Latin spellings with commas between, and
+ * its Arabic as a story writes it, where that keeps a mark.
+ */
+export type Entry = [sounds: string, arabic: string, spellings: string, written?: string];
 
 export const phrases: Entry[] = [
   ['alːˈaːh', 'اللَّه', 'Allah'],
@@ -8,13 +11,24 @@ export const phrases: Entry[] = [
   ['inʃˌaː alːˈaːh', 'إِنْ شَاءَ اللَّه', 'InshaAllah, Insha Allah, Inshallah, Incha Allah, Inschallah'],
   ['maːʃˌaː alːˈaːh', 'مَا شَاءَ اللَّه', 'MashaAllah, Masha Allah, Mashallah, Macha Allah, Maschallah'],
   ['subhˌaːnalːˈaːh', 'سُبْحَانَ اللَّه', 'SubhanAllah, Subhan Allah, Soubhan Allah'],
-  ['ʤazˌaːkalːˈaːhu', 'جَزَاكَ اللَّهُ', 'JazakAllahu, Jazak Allahu, Jazak Allahou, Yazak Allahu, Dschasak Allahu'],
-  ['ʤazˌaːkilːˈaːhu', '', 'JazakiAllahu, Jazaki Allahu, Jazaki Allahou, Yazaki Allahu, Dschasaki Allahu'],
+  [
+    'ʤazˌaːkalːˈaːhu',
+    'جَزَاكَ اللَّهُ',
+    'JazakAllahu, Jazak Allahu, Jazak Allahou, Yazak Allahu, Dschasak Allahu',
+    'جزاكَ الله',
+  ],
+  [
+    'ʤazˌaːkilːˈaːhu',
+    'جَزَاكِ اللَّهُ',
+    'JazakiAllahu, Jazaki Allahu, Jazaki Allahou, Yazaki Allahu, Dschasaki Allahu',
+    'جزاكِ الله',
+  ],
   [
     'ʤazˌaːkumulːˈaːhu',
     'جَزَاكُمُ اللَّهُ',
     'JazakumAllahu, Jazakum Allahu, Jazakoum Allahou, Yazakum Allahu, Dschasakum Allahu',
   ],
+  ['ʤazˌaːkumalːˈaːhu', 'جَزَاكُمَا اللَّهُ', 'Jazakuma Allahu'],
   ['xˈajran', 'خَيْرًا', 'khayran, khairan, jairan, chairan'],
   [
     'asːalˈaːmu alˈajkum',

@@ -39,7 +39,7 @@ const ACCENTS: Record<Language, Rules> = {
     [/θ/g, 't'],
   ],
   de: [
-    [/h$|(?<![aiu])ː/g, ''],
+    [/h$|ʔ|(?<![aiu])ː/g, ''],
     [/aj(?!ˈ)/g, 'I'],
     [/ɣ/g, 'ɡ'],
   ],
@@ -50,7 +50,10 @@ const ACCENTS: Record<Language, Rules> = {
     [/w/g, 'ʋ'],
   ],
   zh: [[/h$|[ːʔ]/g, '']],
-  ar: [],
+  ar: [
+    [/ʔ/g, ''],
+    [/([^aiu])ː/g, '$1$1'],
+  ],
 };
 
 /** The same sounds in a language's own spelling, for a voice that reads letters. */
@@ -114,18 +117,23 @@ const bySpelling = (entries: Entry[]) =>
     entries.flatMap((entry) => entry[2].split(', ').map((spelling) => [foldForSearch(spelling), entry])),
   );
 const [phraseBySpelling, nameBySpelling] = [bySpelling(phrases), bySpelling(names)];
-const byArabic = new Map([...phrases, ...names].map((entry) => [entry[1].replace(VOWEL_MARKS, ''), entry]));
+/** Bare, as stories write them. Other vowel marks are a parent's own way to say a name, and are read as they stand. */
+const byArabic = new Map(
+  [...phrases, ...names].map((entry) => [entry[3] ?? entry[1].replace(VOWEL_MARKS, ''), entry]),
+);
 
 function findLatin(text: string) {
   const key = foldForSearch(text);
   return phraseBySpelling.get(key) ?? (/^\p{Lu}/u.test(text) ? nameBySpelling.get(key) : undefined);
 }
 
-/** The text in stretches, of which those that `find` knows carry its answer. The longest match wins. */
-function scan<Found>(text: string, find: (words: string) => Found | undefined) {
+const find = (text: string) => findLatin(text) ?? findArabic(text);
+
+/** The text in stretches, of which those that the lexicon knows carry their entry. The longest match wins. */
+function scan(text: string) {
   // Words stand at the odd places, and what lies between them at the even ones.
   const parts = text.split(WORD);
-  const stretches: { text: string; found?: Found }[] = [];
+  const stretches: { text: string; found?: Entry }[] = [];
   let plain = '';
   for (let at = 0; at < parts.length; at++) {
     const match =
@@ -143,23 +151,26 @@ function scan<Found>(text: string, find: (words: string) => Found | undefined) {
 }
 
 /** Arabic joins "and", "so", "for" and "with" to the next word. */
-const ARABIC_PREFIXES: Record<string, string> = { و: 'وَ', ف: 'فَ', ل: 'لِ', ب: 'بِ' };
+const ARABIC_PREFIXES: Record<string, [sounds: string, arabic: string]> = {
+  و: ['wa', 'وَ'],
+  ف: ['fa', 'فَ'],
+  ل: ['li', 'لِ'],
+  ب: ['bi', 'بِ'],
+};
 
-function findVowelled(text: string) {
+function findArabic(text: string): Entry | undefined {
   const prefix = ARABIC_PREFIXES[text.charAt(0)];
-  const rest = byArabic.get(text.slice(1))?.[1];
-  return byArabic.get(text)?.[1] ?? (prefix && rest && prefix + rest);
+  const rest = byArabic.get(text.slice(1));
+  // The article's vowel gives way to the prefix's.
+  return (
+    byArabic.get(text) ??
+    (prefix && rest && [prefix[0] + rest[0].replace(/^a(?=.ː)/, ''), prefix[1] + rest[1], ''])
+  );
 }
-
-/** Adds vowel marks to the phrases and names written in Arabic. A word that has any is left as it is. */
-export const addVowelMarks = (text: string) =>
-  scan(text, findVowelled)
-    .map((stretch) => stretch.found ?? stretch.text)
-    .join('');
 
 /** For a voice that reads phonemes: the text in stretches, with the sounds of those that the lexicon knows. */
 export function lookUpSounds(text: string, language: Language): { text: string; sounds?: string }[] {
-  return scan(text, findLatin).map((stretch) => ({
+  return scan(text).map((stretch) => ({
     text: stretch.text,
     sounds: stretch.found && rewrite(stretch.found[0], ACCENTS[language]),
   }));
@@ -168,7 +179,7 @@ export function lookUpSounds(text: string, language: Language): { text: string; 
 /** For a voice that reads letters: the text with the lexicon's words spelled the way that they sound. */
 export function respell(text: string, language: Language): string {
   const spelling = SPELLINGS[language];
-  const stretches = scan(addVowelMarks(text), findLatin).map(({ text: written, found }) => {
+  const stretches = scan(text).map(({ text: written, found }) => {
     if (!found) return written;
     const [sounds, arabic] = found;
     if (!spelling) return (language === 'ar' && arabic) || written;

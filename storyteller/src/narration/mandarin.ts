@@ -34,6 +34,8 @@ export function mandarinSounds(text: string): string {
   return wordsOf(text)
     .map((word) => {
       const own = syllables.splice(0, [...word].length);
+      // Standing alone, these two are particles.
+      if (word === '地' || word === '得') return syllableSounds('de', 0);
       const tones = own.map((syllable) => Number(/\d$/.exec(syllable)?.[0] ?? 0));
       // Of two third tones in a row, the first rises.
       const spoken = tones.map((tone, index) => (tone === 3 && tones[index + 1] === 3 ? 2 : tone));

@@ -3,7 +3,7 @@ import loadEspeak from '@echogarden/espeak-ng-emscripten';
 import type { Language } from '@shared/enums';
 import { toAsciiDigits } from '@shared/text';
 
-import { addVowelMarks, lookUpSounds } from './lexicon';
+import { lookUpSounds } from './lexicon';
 import { mandarinSounds } from './mandarin';
 import { rewrite, type Rules } from './rewrite';
 
@@ -44,13 +44,15 @@ const READERS = {
     [/ɜ/g, 'ɐ'],
   ],
   hi: [
-    [/r\./g, 'ɽ'],
+    [/r\./g, 'ɖ'],
     [/ɦ/g, 'h'],
     [/ʱ/g, 'ʰ'],
   ],
   ar: [
     [/ħ/g, 'h'],
-    [/ʕ/g, 'ʔ'],
+    // Kokoro learnt the glottal stop from English "button", and says it as a t.
+    [/[ʔʕ](?=[ˈˌ]?[aiu])|(?<=[aiuː.])[ʔʕ]/g, ''],
+    [/[ʔʕ]/g, 'a'],
     [/χ/g, 'x'],
     [/[ˤ.]|\u032a/g, ''],
     // Without vowel marks eSpeak leaves an unknown word's consonants bare, and "a" is the likeliest vowel.
@@ -89,7 +91,7 @@ const PUNCTUATION: Rules = [
   [/’/g, "'"],
 ];
 const SPACING: Rules = [
-  [/\s+/g, ' '],
+  [/[\s'-]+/g, ' '],
   [/ (?=[,.;:!?…”])|(?<=“) /g, ''],
 ];
 
@@ -113,7 +115,7 @@ export async function loadPhonemiser() {
   function readRun(run: string, language: Language, british: boolean) {
     if (!/[\p{L}\p{N}]/u.test(run)) return run;
     if (/\p{sc=Han}/u.test(run)) return ` ${mandarinSounds(run)} `;
-    if (/\p{sc=Arab}/u.test(run)) return ` ${read(addVowelMarks(run), 'ar')} `;
+    if (/\p{sc=Arab}/u.test(run)) return ` ${read(run, 'ar')} `;
     if (/\p{sc=Deva}/u.test(run)) return ` ${read(run, 'hi')} `;
     if (!/\p{L}/u.test(run) && (language === 'ar' || language === 'hi')) return ` ${read(run, language)} `;
     return ` ${read(run, language === 'en' && british ? 'en' : LATIN_READERS[language])} `;
@@ -139,7 +141,8 @@ export async function loadPhonemiser() {
       sounds += runs.map((run) => readRun(run, language, british)).join('');
       sounds += ELISION.exec(stretch.text)?.[1]?.toLowerCase().replace('qu', 'k') ?? '';
     }
-    return rewrite(sounds, SPACING)
+    // Outside English, Kokoro voices a quotation mark as a stray syllable.
+    return rewrite(language === 'en' ? sounds : sounds.replace(/["“”]/g, ' '), SPACING)
       .normalize('NFD')
       .replace(/c\u0327/g, 'ç')
       .trim();

@@ -62,7 +62,7 @@ export async function loadSupertonic(folder: string, hardware: Hardware): Promis
 
   return async function* speak({ text, language, casting }) {
     const { style_dp, style_ttl } = await readJson(
-      join(folder, voiceModels.supertonic.voiceFile(casting.timbre)),
+      join(folder, voiceModels.supertonic.voiceFile(casting.sources[0])),
       styleSchema,
     );
 

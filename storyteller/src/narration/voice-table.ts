@@ -2,12 +2,9 @@ import { type Language, languages, type Voice } from '@shared/enums';
 
 export type VoiceModel = 'kokoro' | 'supertonic';
 
-/** One of a model's own voices, or a blend of them. */
 export interface Casting {
-  /** Whose sound it has. */
-  timbre: string;
-  /** Whose rhythm and melody it has, where a model can take those from another voice. */
-  delivery?: string;
+  /** The model's own voices. Kokoro can blend several in equal parts. */
+  sources: [string, ...string[]];
   /** Brings the voice down to a bedtime pace. */
   speed: number;
 }
@@ -22,7 +19,7 @@ interface ModelEntry {
   casts: Partial<Record<Language, Cast>>;
 }
 
-const as = (timbre: string, speed: number, delivery?: string): Casting => ({ timbre, speed, delivery });
+const as = (speed: number, ...sources: Casting['sources']): Casting => ({ sources, speed });
 const cast = (warm: Casting, soft: Casting, wise: Casting, calm: Casting, friendly: Casting): Cast => ({
   warm,
   soft,
@@ -31,7 +28,7 @@ const cast = (warm: Casting, soft: Casting, wise: Casting, calm: Casting, friend
   friendly,
 });
 
-const supertonicCast = cast(as('M5', 0.92), as('F5', 0.9), as('M2', 0.9), as('F1', 0.9), as('M4', 0.95));
+const supertonicCast = cast(as(0.92, 'M5'), as(0.9, 'F5'), as(0.9, 'M2'), as(0.9, 'F1'), as(0.95, 'M4'));
 
 /** Both licences allow commercial use. */
 export const voiceModels: Record<VoiceModel, ModelEntry> = {
@@ -40,64 +37,64 @@ export const voiceModels: Record<VoiceModel, ModelEntry> = {
     licence: 'Apache-2.0',
     files: ['tokenizer.json', 'onnx/model.onnx'],
     voiceFile: (name) => `voices/${name}.bin`,
-    // A language with fewer than five voices borrows a timbre, and keeps a native speaker's delivery.
+    // A language with fewer than five voices gets the rest as blends.
     casts: {
       en: cast(
-        as('af_heart', 0.88),
-        as('af_nicole', 1.05),
-        as('bm_george', 0.92),
-        as('bf_emma', 0.85),
-        as('am_michael', 0.95),
+        as(0.88, 'af_heart'),
+        as(1.05, 'af_nicole'),
+        as(0.92, 'bm_george'),
+        as(0.85, 'bf_emma'),
+        as(0.95, 'am_michael'),
       ),
       fr: cast(
-        as('ff_siwis', 0.85),
-        as('af_nicole', 0.82, 'ff_siwis'),
-        as('bm_george', 0.82, 'em_santa'),
-        as('bf_emma', 0.82, 'ff_siwis'),
-        as('am_michael', 0.85, 'em_alex'),
+        as(0.85, 'ff_siwis'),
+        as(0.88, 'ff_siwis', 'af_nicole'),
+        as(0.82, 'ff_siwis', 'pm_santa', 'am_onyx'),
+        as(0.8, 'ff_siwis', 'bf_emma'),
+        as(0.9, 'ff_siwis', 'am_michael'),
       ),
       es: cast(
-        as('ef_dora', 0.85),
-        as('af_nicole', 0.82, 'ef_dora'),
-        as('em_santa', 0.82),
-        as('bf_emma', 0.82, 'ef_dora'),
-        as('em_alex', 0.87),
+        as(0.85, 'ef_dora'),
+        as(0.95, 'ef_dora', 'af_nicole'),
+        as(0.82, 'em_santa'),
+        as(0.82, 'ef_dora', 'ff_siwis', 'bf_emma'),
+        as(0.87, 'em_alex'),
       ),
       pt: cast(
-        as('pf_dora', 0.85),
-        as('af_nicole', 0.82, 'pf_dora'),
-        as('pm_santa', 0.82),
-        as('bf_emma', 0.82, 'pf_dora'),
-        as('pm_alex', 0.87),
+        as(0.82, 'pf_dora'),
+        as(0.92, 'pf_dora', 'af_nicole'),
+        as(0.8, 'pm_santa'),
+        as(0.8, 'pf_dora', 'ff_siwis', 'bf_emma'),
+        as(0.84, 'pm_alex'),
       ),
       hi: cast(
-        as('hf_alpha', 0.92),
-        as('af_nicole', 0.9, 'hf_alpha'),
-        as('hm_omega', 0.9),
-        as('hf_beta', 0.88),
-        as('hm_psi', 0.95),
+        as(0.92, 'hf_alpha'),
+        as(0.9, 'hf_alpha', 'af_nicole'),
+        as(0.9, 'hm_omega'),
+        as(0.88, 'hf_beta'),
+        as(0.95, 'hm_psi'),
       ),
       zh: cast(
-        as('zf_xiaoxiao', 0.88),
-        as('af_nicole', 0.85, 'zf_xiaoxiao'),
-        as('zm_yunjian', 0.85),
-        as('zf_xiaoyi', 0.85),
-        as('zm_yunxi', 0.9),
+        as(0.82, 'zf_xiaoxiao'),
+        as(0.85, 'zf_xiaoxiao', 'af_nicole'),
+        as(0.8, 'zm_yunjian'),
+        as(0.8, 'zf_xiaoyi', 'bf_emma'),
+        as(0.82, 'zm_yunxi'),
       ),
       // Kokoro was trained on neither of these, and speaks them with a foreign accent.
       de: cast(
-        as('af_heart', 0.88),
-        as('af_nicole', 0.85, 'af_heart'),
-        as('bm_george', 0.92),
-        as('bf_emma', 0.85),
-        as('am_michael', 0.95),
+        as(0.88, 'af_heart'),
+        as(0.85, 'af_heart', 'af_nicole'),
+        as(0.92, 'bm_george'),
+        as(0.85, 'bf_emma'),
+        as(0.95, 'am_michael'),
       ),
       ar: cast(
-        as('hf_alpha', 0.92),
-        as('af_nicole', 0.9, 'hf_alpha'),
-        as('hm_omega', 0.9),
-        as('hf_beta', 0.88),
-        as('hm_psi', 0.95),
+        as(0.92, 'hf_alpha'),
+        as(0.9, 'hf_alpha', 'af_nicole'),
+        as(0.9, 'hm_omega'),
+        as(0.88, 'hf_beta'),
+        as(0.95, 'hm_psi'),
       ),
     },
   },
@@ -135,6 +132,6 @@ export function filesOf(model: VoiceModel): string[] {
   const entry = voiceModels[model];
   const names = Object.values(entry.casts)
     .flatMap((voices) => Object.values(voices))
-    .flatMap(({ timbre, delivery = timbre }) => [timbre, delivery]);
+    .flatMap(({ sources }) => sources);
   return [...entry.files, ...new Set(names.map((name) => entry.voiceFile(name)))];
 }

@@ -71,7 +71,7 @@ const oldest: AgeBand = {
 const younger: AgeBand[] = [
   {
     upTo: 3,
-    style: 'Use tiny sentences, soft sounds and a short refrain. A parent is always near.',
+    style: 'Use tiny sentences and soft, playful sounds. A parent is always near.',
     animalShare: 1,
     arcs: tiny,
   },

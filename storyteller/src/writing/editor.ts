@@ -6,56 +6,61 @@ import { phrasebooks } from './phrasebooks';
 
 /** Digits, markup, emoji: anything but letters and the punctuation of prose. */
 const UNSPEAKABLE = /[^\p{L}\p{M}\s.,;:!?¡¿…'‘’"“”„«»\-–—،؛؟।。，、：；！？]/u;
-/** More than a reader can say in a breath or two. */
-const MAX_SENTENCE_WORDS = 45;
+/** The name of Allah, alone or inside a phrase, and the greeting. */
+const FAITH_WORD = /llah|salam|الله|لله|عليكم|ल्लाह|सलाम|真主|安拉|色俩目/i;
+/** A capital in the middle of a sentence. */
+const PROPER_NAME = /(?<=[\p{L},] )\p{Lu}\p{L}+/gu;
 const RUN_WORDS = 3;
-/** A sentence this short may come again, as a refrain. */
-const REFRAIN_WORDS = 6;
-const REFRAIN_TIMES = 3;
+const MIN_FRESH_SHARE = 0.7;
 
 const runsOf = (words: string[]) =>
-  words.slice(RUN_WORDS - 1).map((_, index) => words.slice(index, index + RUN_WORDS).join(' '));
-
-const foldedWords = (text: string) => wordsOf(foldForSearch(text));
+  words.length < RUN_WORDS
+    ? [words.join(' ')]
+    : words.slice(RUN_WORDS - 1).map((_, index) => words.slice(index, index + RUN_WORDS).join(' '));
 
 /** Judges the craft of each sentence against the story so far. Safety is the server's check. */
 export function createEditor(brief: StoryBrief, names: string[]) {
   const { foreignLetter } = phrasebooks[brief.language];
   const toldRuns = new Set<string>();
-  const told: string[] = [];
+  const given = [
+    brief.theme,
+    brief.previousStory?.text,
+    ...brief.children.map(({ description }) => description),
+  ];
+  const givenWords = new Set(wordsOf(foldForSearch(given.join(' '))));
 
   /** A name may be in any script, and is no repetition. */
   const withoutNames = (text: string) => names.reduce((rest, name) => rest.replaceAll(name, ' '), text);
+  const foldedWords = (text: string) => wordsOf(foldForSearch(withoutNames(text)));
 
-  function repeats(words: string[]) {
-    const sentence = words.join(' ');
-    if (words.length <= REFRAIN_WORDS) {
-      return (
-        told.slice(-4).includes(sentence) ||
-        told.filter((other) => other === sentence).length >= REFRAIN_TIMES
-      );
-    }
+  function repeats(sentence: string) {
+    const words = foldedWords(sentence);
     const runs = runsOf(words);
     const fresh = new Set(runs.filter((run) => !toldRuns.has(run)));
-    return fresh.size < runs.length * 0.6 || new Set(words).size < words.length * 0.6;
+    return fresh.size < runs.length * MIN_FRESH_SHARE || new Set(words).size < words.length * MIN_FRESH_SHARE;
+  }
+
+  function namesAStranger(text: string) {
+    // German gives every noun a capital.
+    const properNames = brief.language === 'de' ? [] : (text.match(PROPER_NAME) ?? []);
+    return properNames.some((name) => !givenWords.has(foldForSearch(name)) && !FAITH_WORD.test(name));
   }
 
   return {
-    approves(sentence: string): boolean {
+    /** Never waived. The plan supplies the phrases of faith, because models misplace them. */
+    allows(sentence: string, request = ''): boolean {
       const text = withoutNames(sentence);
-      const words = foldedWords(text);
       return (
-        words.length > 0 &&
-        words.length <= MAX_SENTENCE_WORDS &&
+        /\p{L}/u.test(text) &&
         !UNSPEAKABLE.test(text) &&
         !foreignLetter.test(text) &&
-        !repeats(words)
+        (!FAITH_WORD.test(text) || FAITH_WORD.test(withoutNames(request)))
       );
     },
+    /** Waived when the model finds nothing better. */
+    likes: (sentence: string) => !repeats(sentence) && !namesAStranger(withoutNames(sentence)),
     remember(sentence: string) {
-      const words = foldedWords(withoutNames(sentence));
-      told.push(words.join(' '));
-      for (const run of runsOf(words)) toldRuns.add(run);
+      for (const run of runsOf(foldedWords(sentence))) toldRuns.add(run);
     },
   };
 }

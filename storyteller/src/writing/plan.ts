@@ -70,7 +70,8 @@ export function planStory(brief: StoryBrief, random: Random): Plan {
     const leads = leadsFor(child);
     const lead = random.pick(leads[kind].filter((text) => !used.has(text)));
     used.add(lead);
-    return { ask, lead, onward: leads.onward };
+    // Told of "the friend", a small model writes just those words.
+    return { ask: ask.replace(/the friend\b/gi, quoted(friend.name)), lead, onward: leads.onward };
   }
 
   const deeds = Array.from({ length: Math.max(children.length, values.length, MIN_DEEDS) }, (_, index) => {

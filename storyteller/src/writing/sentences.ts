@@ -1,4 +1,8 @@
+import { wordsOf } from '../words';
 import type { Phrasebook } from './phrasebook';
+
+/** A model that has gone this far without a stop is rambling. */
+const MAX_SENTENCE_WORDS = 36;
 
 /** A stop and any closing quotation mark, once what follows shows that the sentence is over. */
 const SENTENCE_END = /[.!?…؟।]+(?: ?»|["”“’])?(?=\s+[^\s\p{Ll}»,،])|[。！？]+[”"]?(?=[^”"。！？])/gu;
@@ -22,6 +26,7 @@ export async function* sentencesOf(pieces: AsyncIterable<string>): AsyncIterable
       pending = pending.slice(sentence.length);
       yield sentence;
     }
+    if (wordsOf(pending).length > MAX_SENTENCE_WORDS) return;
   }
   if (isFinished(pending.trimEnd())) yield pending.trimEnd();
 }

@@ -9,13 +9,13 @@ import { phrasebooks } from './phrasebooks';
 
 const spaced = (text: string) => ` ${wordsOf(foldForSearch(text)).join(' ')} `;
 
-/** Whole words in Latin script. Arabic joins "and" to the next word, and Chinese has no spaces. */
+/** By whole words, though Arabic joins "and" to the next word, and Chinese has no spaces. */
 function mentionsIn(text: string) {
-  const [words, letters] = [spaced(text), foldForSearch(text)];
+  const words = spaced(text);
   return (phrase: string) =>
-    /\p{Script=Latin}/u.test(phrase)
-      ? words.includes(spaced(phrase))
-      : letters.includes(foldForSearch(phrase));
+    /\p{Script=Han}/u.test(phrase)
+      ? text.includes(phrase)
+      : [phrase, `و${phrase}`].some((form) => words.includes(spaced(form)));
 }
 
 /** Where the story is, unless a theme decides that, and whom the children meet. A sequel keeps both. */

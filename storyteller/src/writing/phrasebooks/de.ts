@@ -34,8 +34,8 @@ export const de: Phrasebook = {
   friends: LATIN_FRIENDS,
   oldFriend: 'ein lieber Freund',
   leads: ({ all, one, friend, place }) => ({
-    title: [`${all.name} und der`, `${all.name} und die`, `${all.name} und das`],
-    plainTitle: [`${all.name} und ${friend.name}`, `Ein stiller Abend mit ${all.name}`],
+    title: [`${all.listed} und der`, `${all.listed} und die`, `${all.listed} und das`],
+    plainTitle: [`${all.listed} und ${friend.name}`, `Ein stiller Abend mit ${all.name}`],
     opening: [
       `An einem goldenen Nachmittag ${all.form('war', 'waren')} ${all.name} ${place}, wo`,
       `Der Tag ging zu Ende, und ${all.name} ${all.form('war', 'waren')} noch ${place}. Die Luft duftete nach`,

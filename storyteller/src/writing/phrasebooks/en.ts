@@ -34,8 +34,8 @@ export const en: Phrasebook = {
   friends: LATIN_FRIENDS,
   oldFriend: 'a dear friend',
   leads: ({ all, one, friend, place }) => ({
-    title: [`${all.name} and the`],
-    plainTitle: [`${all.name} and ${friend.name}`, `A quiet evening with ${all.name}`],
+    title: [`${all.listed} and the`],
+    plainTitle: [`${all.listed} and ${friend.name}`, `A quiet evening with ${all.name}`],
     opening: [
       `One golden afternoon, ${all.name} ${all.form('was', 'were')} ${place}, where`,
       `The day was nearly done, and ${all.name} ${all.form('was', 'were')} still ${place}. The air smelled of`,

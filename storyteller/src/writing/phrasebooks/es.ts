@@ -34,8 +34,8 @@ export const es: Phrasebook = {
   friends: LATIN_FRIENDS,
   oldFriend: 'un querido amigo',
   leads: ({ all, one, friend, place }) => ({
-    title: [`${all.name} y el`, `${all.name} y la`],
-    plainTitle: [`${all.name} y ${friend.name}`, `Una tarde tranquila con ${all.name}`],
+    title: [`${all.listed} y el`, `${all.listed} y la`],
+    plainTitle: [`${all.listed} y ${friend.name}`, `Una tarde tranquila con ${all.name}`],
     opening: [
       `Una tarde dorada, ${all.name} ${all.form('estaba', 'estaban')} ${place}, donde`,
       `El día se acababa y ${all.name} ${all.form('seguía', 'seguían')} ${place}. El aire olía a`,

@@ -34,8 +34,8 @@ export const fr: Phrasebook = {
   friends: LATIN_FRIENDS,
   oldFriend: 'un ami très cher',
   leads: ({ all, one, friend, place }) => ({
-    title: [`${all.name} et le`, `${all.name} et la`],
-    plainTitle: [`${all.name} et ${friend.name}`, `Une douce soirée avec ${all.name}`],
+    title: [`${all.listed} et le`, `${all.listed} et la`],
+    plainTitle: [`${all.listed} et ${friend.name}`, `Une douce soirée avec ${all.name}`],
     opening: [
       `Par un après-midi doré, ${all.name} ${all.form('se promenait', 'se promenaient')} ${place}, où`,
       `Le jour baissait, et ${all.name} ${all.form('était', 'étaient')} encore ${place}. L’air sentait bon`,

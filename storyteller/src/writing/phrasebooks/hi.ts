@@ -37,8 +37,8 @@ export const hi: Phrasebook = {
   },
   oldFriend: 'पुराना दोस्त',
   leads: ({ all, one, friend, place }) => ({
-    title: [`${all.name} और`],
-    plainTitle: [`${all.name} और ${friend.name}`, `${all.name} की सुहानी शाम`],
+    title: [`${all.listed} और`],
+    plainTitle: [`${all.listed} और ${friend.name}`, `${all.name} की सुहानी शाम`],
     opening: [
       `एक सुनहरी दोपहर ${all.name} ${place} ${all.form('टहल रहा था/टहल रही थी', 'टहल रहे थे/टहल रही थीं')}। वहाँ`,
       `दिन ढल रहा था और ${all.name} अब भी ${place} ${all.form('था/थी', 'थे/थीं')}। हवा में`,

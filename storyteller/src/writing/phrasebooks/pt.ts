@@ -34,8 +34,8 @@ export const pt: Phrasebook = {
   friends: LATIN_FRIENDS,
   oldFriend: 'um amigo querido',
   leads: ({ all, one, friend, place }) => ({
-    title: [`${all.name} e o`, `${all.name} e a`],
-    plainTitle: [`${all.name} e ${friend.name}`, `Uma tarde tranquila com ${all.name}`],
+    title: [`${all.listed} e o`, `${all.listed} e a`],
+    plainTitle: [`${all.listed} e ${friend.name}`, `Uma tarde tranquila com ${all.name}`],
     opening: [
       `Numa tarde dourada, ${all.name} ${all.form('passeava', 'passeavam')} ${place}, onde`,
       `O dia estava acabando, e ${all.name} ainda ${all.form('estava', 'estavam')} ${place}. O ar tinha cheiro de`,
