@@ -14,7 +14,7 @@ async function deliver(billing: Billing, paid: PurchaseClaim): Promise<number> {
   return credited;
 }
 
-export type PurchaseOutcome =
+type PurchaseOutcome =
   | { kind: 'credited'; credits: number }
   | { kind: 'cancelled' | 'declined' }
   /** Paid, but the server has not recorded it yet. `deliverPaidPurchases` will. */

@@ -4,7 +4,7 @@ import type { Tokens } from '@shared/contracts/auth';
 
 import { currentTokens, loadTokens, replaceTokens } from './tokens';
 
-export type SessionEnding = 'signedOut' | 'expired' | 'deleted';
+type SessionEnding = 'signedOut' | 'expired' | 'deleted';
 
 interface Session {
   signedIn: boolean;

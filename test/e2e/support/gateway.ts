@@ -51,5 +51,3 @@ export async function startGateway(apiUrl: string) {
     close: () => server.close().closeAllConnections(),
   };
 }
-
-export type Gateway = Awaited<ReturnType<typeof startGateway>>;
