@@ -2,18 +2,22 @@ import type { Language } from '@shared/enums';
 
 import type { Word } from './words';
 
-/** A toddler's refrain comes back often, so only a text that is mostly repeats counts as a loop. */
-const MOST_REPEATED = { story: 0.4, passage: 0.6 };
+/**
+ * The share of a text that may lie in runs of words already said. Short runs catch a story that
+ * circles with small changes. One paragraph is judged leniently, since it may be all refrain.
+ */
+const REPEATS = { story: { runWords: 3, share: 0.42 }, passage: { runWords: 6, share: 0.6 } };
 
 /** Longer than any refrain: a stretch like this, said twice, is a paragraph that came round again. */
-const LONGEST_REFRAIN_RUNS = 8;
+const LONGEST_REFRAIN_WORDS = 50;
+const FEWEST_WORDS = 24;
+const CHINESE_CHARACTERS_PER_WORD = 5 / 3;
 
-const runLength = (language: Language) => (language === 'zh' ? 10 : 6);
+export function isLooping(words: Word[], language: Language, scope: keyof typeof REPEATS): boolean {
+  const scale = language === 'zh' ? CHINESE_CHARACTERS_PER_WORD : 1;
+  if (words.length < FEWEST_WORDS * scale) return false;
 
-export function isLooping(words: Word[], language: Language, scope: keyof typeof MOST_REPEATED): boolean {
-  const length = runLength(language);
-  if (words.length < length * 4) return false;
-
+  const length = Math.round(REPEATS[scope].runWords * scale);
   const plain = words.map((word) => word.plain);
   const seen = new Set<string>();
   const repeated = new Uint8Array(words.length);
@@ -22,8 +26,8 @@ export function isLooping(words: Word[], language: Language, scope: keyof typeof
     const run = plain.slice(at, at + length).join(' ');
     streak = seen.has(run) ? streak + 1 : 0;
     if (streak > 0) repeated.fill(1, at, at + length);
-    if (streak > length * LONGEST_REFRAIN_RUNS) return true;
+    if (streak > LONGEST_REFRAIN_WORDS * scale) return true;
     seen.add(run);
   }
-  return repeated.reduce((sum, flag) => sum + flag, 0) > words.length * MOST_REPEATED[scope];
+  return repeated.reduce((sum, flag) => sum + flag, 0) > words.length * REPEATS[scope].share;
 }
