@@ -18,7 +18,7 @@ function placeInOutbox(title: string, extension: string): File {
 
 let sheetIsOpen = false;
 
-/** Android throws on a second share while one is open. */
+/** Android throws on sharing a second file while one is open. */
 async function openSheet(share: () => Promise<unknown>): Promise<void> {
   if (sheetIsOpen) return;
   sheetIsOpen = true;
@@ -45,9 +45,11 @@ export const sharing: Sharing = {
       await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json', dialogTitle: title });
     }),
 
-  // expo-sharing takes only files.
-  shareText: ({ title, text }) =>
-    openSheet(() => Share.share({ title, message: text }, { subject: title, dialogTitle: title })),
+  // expo-sharing takes only files. This one must not hold the sheet: iOS gives it no answer when a parent
+  // picks an app and then backs out.
+  async shareText({ title, text }) {
+    await Share.share({ title, message: text }, { subject: title, dialogTitle: title });
+  },
 
   clear: async () => deleteIfPresent(outbox()),
 };

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { reloadAppAsync } from 'expo';
 import { shareAsync } from 'expo-sharing';
 import fc from 'fast-check';
-import { I18nManager } from 'react-native';
+import { I18nManager, Share } from 'react-native';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { audioFiles } from '@/lib/device/audio-files';
@@ -19,7 +19,10 @@ vi.mock('expo-file-system', () => import('./fake-file-system'));
 vi.mock('@react-native-async-storage/async-storage', () => import('./memory-storage'));
 vi.mock('expo', () => ({ reloadAppAsync: vi.fn() }));
 vi.mock('expo-sharing', () => ({ shareAsync: vi.fn() }));
-vi.mock('react-native', () => ({ I18nManager: { isRTL: false, allowRTL: vi.fn(), forceRTL: vi.fn() } }));
+vi.mock('react-native', () => ({
+  I18nManager: { isRTL: false, allowRTL: vi.fn(), forceRTL: vi.fn() },
+  Share: { share: vi.fn() },
+}));
 
 const mp3 = Buffer.from('a whole narration');
 
@@ -78,6 +81,16 @@ describe('sharing', () => {
     await expect(sharing.shareJson({ title: 'Data', json: '{}' })).rejects.toThrow();
     await sharing.shareJson({ title: 'Data', json: '{}' });
     expect(shareAsync).toHaveBeenCalledTimes(2);
+  });
+
+  test('works again after iOS has left a shared text unanswered', async () => {
+    Share.share.mockReturnValueOnce(new Promise(() => {}));
+    void sharing.shareText({ title: 'The Seed', text: 'Maryam waited.' });
+
+    await sharing.shareText({ title: 'The Seed', text: 'Maryam waited.' });
+    await sharing.shareJson({ title: 'Data', json: '{}' });
+    expect(Share.share).toHaveBeenCalledTimes(2);
+    expect(shareAsync).toHaveBeenCalledOnce();
   });
 
   test('any title gives one plain file name that fits', () => {
