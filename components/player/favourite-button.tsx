@@ -8,7 +8,7 @@ import { showToast } from '@/lib/stores/toast';
 import type { StorySummary } from '@shared/contracts/stories';
 
 export function FavouriteButton({ story: { id, favourite } }: { story: StorySummary }) {
-  const { t } = useTranslation('player');
+  const { t } = useTranslation(['player', 'library']);
   const { errorText } = useErrorText();
   const online = useOnline();
   const { mutate } = useFavouriteStory();
@@ -20,7 +20,7 @@ export function FavouriteButton({ story: { id, favourite } }: { story: StorySumm
     <IconButton
       icon={favourite ? 'favorite' : 'favorite-border'}
       color={favourite ? 'primary' : 'text'}
-      label={t(favourite ? 'favourite.remove' : 'favourite.add')}
+      label={t(favourite ? 'library:actions.unfavourite' : 'library:actions.favourite')}
       onPress={toggle}
     />
   );

@@ -10,10 +10,11 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { togglePlayback, usePlayback, useStoryPosition } from '@/hooks/use-playback';
+import { togglePlayback, toggleStory, usePlayback, useStoryPosition } from '@/hooks/use-playback';
 import { formatClock } from '@/lib/playback/clock-time';
 import { playback } from '@/lib/playback/playback';
 import { useLocalSettings } from '@/lib/stores/local-settings';
+import { useUpNext } from '@/lib/stores/up-next';
 import { useTheme } from '@/lib/theme/theme';
 import type { StorySummary } from '@shared/contracts/stories';
 
@@ -25,9 +26,12 @@ export function MiniPlayer() {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const status = usePlayback((state) => state.status);
-  const story = usePlayback((state) => (state.part === 'story' ? state.story : null));
+  const loaded = usePlayback((state) => (state.part === 'story' ? state.story : null));
+  const queued = useUpNext(({ stories }) => stories[0] ?? null);
   const nightSound = useLocalSettings((settings) => settings.nightSound);
-  if (status === 'idle') return null;
+  // With nothing loaded, it offers to start the queue.
+  const story = status === 'idle' ? queued : loaded;
+  if (status === 'idle' && !story) return null;
 
   const title = story?.title ?? t(`nightSound.names.${nightSound}`);
   const open = () =>
@@ -50,17 +54,21 @@ export function MiniPlayer() {
             <Detail story={story} />
           </View>
         </Touchable>
-        <PlayButton status={status} onPress={togglePlayback} />
-        <IconButton icon="close" color="muted" label={t('stop')} onPress={() => playback.stop()} />
+        <PlayButton status={status} onPress={story ? () => toggleStory(story) : togglePlayback} />
+        {status !== 'idle' && (
+          <IconButton icon="close" color="muted" label={t('stop')} onPress={() => playback.stop()} />
+        )}
       </View>
-      {story && <Heard story={story} />}
+      {loaded && <Heard story={loaded} />}
     </View>
   );
 }
 
 function Detail({ story }: { story: StorySummary | null }) {
   const { t } = useTranslation('player');
+  const count = useUpNext(({ stories }) => stories.length);
   const detail = usePlayback(({ status, positionSec, timer }) => {
+    if (status === 'idle') return t('upNext.count', { count });
     if (status === 'loading' || status === 'failed') return t(`mini.${status}`);
     const leftSec = story ? (story.durationSec ?? 0) - Math.floor(positionSec) : timer.remainingSec;
     return leftSec === null ? t('nightSound.title') : t('mini.left', { time: formatClock(leftSec) });

@@ -6,13 +6,14 @@ import { Sheet, SheetAction } from '@/components/ui/sheet';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useStoryStatus } from '@/hooks/use-playback';
 import { addToUpNext, removeFromUpNext, useIsUpNext } from '@/hooks/use-up-next';
+import { showToast } from '@/lib/stores/toast';
 import type { Story } from '@shared/contracts/stories';
 
 import { ReportSheet } from './report-sheet';
 import { StoryParts } from './story-parts';
 
 export function MoreButton({ story }: { story: Story }) {
-  const { t } = useTranslation('player');
+  const { t } = useTranslation(['player', 'library']);
   const navigation = useAppNavigation();
   const isQueued = useIsUpNext(story.id);
   const isLoaded = useStoryStatus(story.id) !== 'idle';
@@ -21,9 +22,10 @@ export function MoreButton({ story }: { story: Story }) {
   const close = () => setSheet(undefined);
 
   const toggleQueued = () => {
-    if (isQueued) removeFromUpNext(story.id);
-    else addToUpNext(story);
     close();
+    if (isQueued) return removeFromUpNext(story.id);
+    addToUpNext(story);
+    showToast(t('library:actions.queued'));
   };
   const openPart = (storyId: string) => {
     close();
@@ -42,7 +44,7 @@ export function MoreButton({ story }: { story: Story }) {
         {(isQueued || !isLoaded) && (
           <SheetAction
             icon={isQueued ? 'playlist-remove' : 'playlist-add'}
-            label={t(isQueued ? 'upNext.remove' : 'upNext.add')}
+            label={t(isQueued ? 'library:actions.unqueue' : 'library:actions.queue')}
             onPress={toggleQueued}
           />
         )}

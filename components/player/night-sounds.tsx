@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CoverArch } from '@/components/cover/cover-arch';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/layout';
@@ -11,7 +10,7 @@ import { type BundledSound, bundledSounds } from '@/lib/playback/choices';
 import { playback } from '@/lib/playback/playback';
 import { changeLocalSettings, useLocalSettings } from '@/lib/stores/local-settings';
 
-import { FadingArt } from './fading-art';
+import { FadingCover } from './fading-cover';
 import { nightSoundIcons } from './night-sound-icons';
 import { NightVolume } from './night-volume';
 import { MAIN_BUTTON_SIZE, PlayButton } from './play-button';
@@ -35,7 +34,7 @@ export function NightSounds() {
 
   const footer = (
     <>
-      <PlaybackNotice failed={status === 'failed'} />
+      <PlaybackNotice status={status} />
       <NightVolume />
       <View style={styles.controls}>
         <TimerTile onPress={() => setIsTimerOpen(true)} />
@@ -54,9 +53,7 @@ export function NightSounds() {
       footer={footer}
       contentStyle={styles.content}
     >
-      <FadingArt>
-        {(width) => <CoverArch storyId={chosen} width={width} breathing={status === 'playing'} />}
-      </FadingArt>
+      <FadingCover seed={chosen} status={status} />
       <Text variant="small" color="muted" align="center">
         {t('nightSound.screenHint')}
       </Text>

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { ProgressRing } from '@/components/ui/progress';
 import { TOUCH_TARGET } from '@/constants/layout';
-import type { PlaybackState } from '@/lib/playback/playback-state';
+import type { PlaybackStatus } from '@/lib/playback/playback-state';
 
 export const MAIN_BUTTON_SIZE = 78;
 const RING_INSET = 6;
 
 interface PlayButtonProps {
-  status: PlaybackState['status'];
+  status: PlaybackStatus;
   size?: number;
   onPress: () => void;
 }

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { usePlayback } from '@/hooks/use-playback';
 import { playback } from '@/lib/playback/playback';
+import type { PlaybackStatus } from '@/lib/playback/playback-state';
 
 /** A failure or the timer's end, when there is one to tell of; otherwise its children. */
-export function PlaybackNotice({ failed, children }: { failed: boolean; children?: ReactNode }) {
+export function PlaybackNotice({ status, children }: { status: PlaybackStatus; children?: ReactNode }) {
   const { t } = useTranslation('player');
   const fading = usePlayback(({ timer }) => timer.fading);
   const ranOut = usePlayback(({ timer }) => timer.ranOut);
-  if (failed) return <Banner tone="error" message={t('problem.failed')} />;
-  if (!fading && !ranOut) return children;
+  if (status === 'failed') return <Banner tone="error" message={t('problem.failed')} />;
+  if (status === 'idle' || !(fading || ranOut)) return children;
   return (
     <Banner
       icon="bedtime"

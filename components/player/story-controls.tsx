@@ -36,7 +36,7 @@ function SkipButton({ story, bySec }: { story: StorySummary; bySec: number }) {
       style={styles.skip}
     >
       <View style={bySec > 0 && styles.mirrored}>
-        <Icon name="replay" size={44} />
+        <Icon name="replay" size={48} />
       </View>
       <Text
         aria-hidden

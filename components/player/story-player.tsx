@@ -2,19 +2,18 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CoverArch } from '@/components/cover/cover-arch';
 import { Banner } from '@/components/ui/banner';
 import { Screen } from '@/components/ui/screen';
 import { space } from '@/constants/layout';
 import { useIsKeptOffline } from '@/hooks/use-kept-audio';
 import { useOnline } from '@/hooks/use-online';
-import { playStory, usePlayback, useStoryStatus } from '@/hooks/use-playback';
+import { playStory, usePlayback } from '@/hooks/use-playback';
 import { keepStoryQuietly } from '@/lib/playback/offline-stories';
 import type { Story } from '@shared/contracts/stories';
 
 import { AfterStoryControls } from './after-story-controls';
 import { ChoiceTiles } from './choice-tiles';
-import { FadingArt } from './fading-art';
+import { FadingCover } from './fading-cover';
 import { FavouriteButton } from './favourite-button';
 import { MoreButton } from './more-button';
 import { PlaybackNotice } from './playback-notice';
@@ -28,7 +27,7 @@ export function StoryPlayer({ story }: { story: Story }) {
   const { t } = useTranslation('player');
   const online = useOnline();
   const isKept = useIsKeptOffline(story.id);
-  const status = useStoryStatus(story.id);
+  const status = usePlayback((state) => (state.story?.id === story.id ? state.status : 'idle'));
   const isOver = usePlayback((state) => state.part === 'night' && state.story?.id === story.id);
 
   // The audio arrives while the parent reads, so that play is instant.
@@ -40,11 +39,11 @@ export function StoryPlayer({ story }: { story: Story }) {
     if (!online && !isKept) return <Banner icon="cloud-off" message={t('problem.notKept')} />;
     const again = { label: t('nightSound.again'), onPress: () => playStory(story) };
     return (
-      <PlaybackNotice failed={status === 'failed'}>
+      <PlaybackNotice status={status}>
         {isOver ? (
           <Banner icon="nights-stay" message={t('nightSound.afterStory')} action={again} />
         ) : (
-          <UpNextStrip />
+          <UpNextStrip afterId={story.id} />
         )}
       </PlaybackNotice>
     );
@@ -64,9 +63,7 @@ export function StoryPlayer({ story }: { story: Story }) {
   );
   return (
     <Screen header={header} footer={footer} contentStyle={styles.content}>
-      <FadingArt>
-        {(width) => <CoverArch storyId={story.id} width={width} breathing={status === 'playing'} />}
-      </FadingArt>
+      <FadingCover seed={story.id} status={status} />
       <View>
         <StoryHeading story={story} />
         {isOver ? <AfterStoryControls /> : <StoryControls story={story} />}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipGroup } from '@/components/ui/chip';
@@ -43,6 +44,7 @@ export function TimerSheet({ visible, onClose, withStory }: SheetProps & { withS
           <Chip
             key={minutes}
             role="radio"
+            style={styles.length}
             label={minutes === 0 ? t('timer.off') : t('timer.minutes', { count: minutes })}
             selected={!atStoryEnd && minutes === sleepMinutes}
             onPress={() => choose(minutes)}
@@ -61,3 +63,5 @@ export function TimerSheet({ visible, onClose, withStory }: SheetProps & { withS
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ length: { flexGrow: 1, flexBasis: '45%' } });

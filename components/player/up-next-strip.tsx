@@ -10,9 +10,9 @@ import { useUpNext } from '@/lib/stores/up-next';
 
 import { UpNextSheet } from './up-next-sheet';
 
-export function UpNextStrip() {
+export function UpNextStrip({ afterId }: { afterId: string }) {
   const { t } = useTranslation('player');
-  const first = useUpNext(({ stories }) => stories[0]);
+  const first = useUpNext(({ stories }) => stories.find(({ id }) => id !== afterId));
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

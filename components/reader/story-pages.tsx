@@ -96,6 +96,6 @@ export function StoryPages({ story }: { story: Story }) {
 
 const styles = StyleSheet.create({
   page: { paddingHorizontal: space.gutter, paddingBottom: space.lg, gap: space.xs },
-  heading: { marginTop: space.lg, gap: space.xs },
+  heading: { marginTop: space.lg, marginBottom: space.sm, gap: space.xs },
   after: { marginTop: space.sm, gap: space.md },
 });

@@ -29,7 +29,7 @@ export function StoryReader({ story }: { story: Story }) {
   );
   const footer = (
     <>
-      {status !== 'idle' && <PlaybackNotice failed={status === 'failed'} />}
+      <PlaybackNotice status={status} />
       <ReaderToolbar story={story} />
     </>
   );

@@ -6,7 +6,7 @@ import { dropStory, storiesIn, storyKeys, storyListQuery, storyQuery } from '@/l
 import { useUpNext } from '@/lib/stores/up-next';
 import type { Story } from '@shared/contracts/stories';
 
-import { dropOldestAudio, keepAudio, useKeptAudio } from './audio-cache';
+import { dropAudio, dropOldestAudio, keepAudio, useKeptAudio } from './audio-cache';
 
 /** A kept story too old for the Library's first pages is asked for this often, to learn of its deletion. */
 const RECHECK_MS = 7 * 24 * 60 * 60 * 1000;
@@ -28,6 +28,11 @@ export async function keepStory(storyId: string): Promise<string> {
 /** For downloads that nobody waits for. What fails is fetched when it is played. */
 export async function keepStoryQuietly(storyId: string): Promise<void> {
   if (onlineManager.isOnline()) await Promise.allSettled([keepStory(storyId)]);
+}
+
+/** The next play downloads it afresh. Offline it stays, since the fault may be the player's. */
+export function distrustAudio(storyId: string): void {
+  if (onlineManager.isOnline()) void Promise.allSettled([dropAudio(storyId)]);
 }
 
 /** Downloads the favourites and the queue, one at a time, and then makes room. */

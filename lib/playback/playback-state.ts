@@ -7,8 +7,10 @@ import type { TimerView } from './sleep-timer';
 import type { TrackSource } from './track';
 import type { UpNextStore } from './up-next';
 
+export type PlaybackStatus = 'idle' | 'loading' | 'playing' | 'paused' | 'failed';
+
 export interface PlaybackState {
-  status: 'idle' | 'loading' | 'playing' | 'paused' | 'failed';
+  status: PlaybackStatus;
   /** Which of the two the status is about. */
   part: 'story' | 'night';
   /** Still set while the night sound that followed it plays. */

@@ -13,6 +13,8 @@ export interface TrackSource {
   uri: Promise<string>;
   /** Shown on the lock screen. Previews have none. */
   title?: string;
+  /** The file is there, and the player cannot read it. */
+  onUnplayable?(): void;
 }
 
 export interface TrackEvents {
@@ -45,19 +47,20 @@ export class Track {
   private speed = 1;
   private pausedAt = -Infinity;
   private soughtAt = -Infinity;
+  private statusChangedAt = -Infinity;
 
   constructor(
-    source: TrackSource,
+    private readonly source: TrackSource,
     private readonly events: TrackEvents,
   ) {
-    source.uri.then((uri) => this.open(uri, source.title)).catch((error: unknown) => this.fail(error));
+    source.uri.then((uri) => this.open(uri)).catch((error: unknown) => this.fail(error));
   }
 
   get remainingSec(): number {
     return this.durationSec > 0 ? this.durationSec - this.positionSec : Infinity;
   }
 
-  /** A call that comes in the middle of a seek stops the player without an event. */
+  /** It should sound and does not. iOS sends no later tick to show that a doubtful stop was a pause. */
   get stalled(): boolean {
     return this.wanted && this.ready !== undefined && !this.sounding && !this.buffering;
   }
@@ -106,14 +109,14 @@ export class Track {
     this.subscriptions = [];
   }
 
-  private open(uri: string, title: string | undefined): void {
+  private open(uri: string): void {
     if (this.released) return;
-    const player = openPlayer(uri, title);
+    const player = openPlayer(uri, this.source.title);
     this.opened = player;
     this.subscriptions = [
       player.addListener('statusChange', ({ status, error }) => this.onStatus(player, status, error)),
       player.addListener('playingChange', ({ isPlaying }) => this.onPlaying(player, isPlaying)),
-      player.addListener('timeUpdate', ({ currentTime }) => this.onTime(currentTime)),
+      player.addListener('timeUpdate', ({ currentTime }) => this.onTime(player, currentTime)),
       player.addListener('playToEnd', () => this.end()),
     ];
   }
@@ -132,7 +135,11 @@ export class Track {
 
   private onStatus(player: VideoPlayer, status: VideoPlayerStatus, error: unknown): void {
     this.buffering = status === 'loading';
-    if (status === 'error') this.fail(error);
+    this.statusChangedAt = Date.now();
+    if (status === 'error') {
+      this.source.onUnplayable?.();
+      this.fail(error);
+    }
     if (status !== 'readyToPlay' || this.ready) return;
     this.ready = player;
     this.durationSec = player.duration;
@@ -143,22 +150,28 @@ export class Track {
 
   private onPlaying(player: VideoPlayer, isPlaying: boolean): void {
     this.sounding = isPlaying;
-    // Android would tick all night for a paused player.
-    player.timeUpdateEventInterval = isPlaying ? TICK_SEC : 0;
     this.durationSec ||= player.duration;
     this.readPosition();
-    if (isPlaying) return this.tick();
-    // Android also reports a stop while it refills after a seek.
-    if (!this.wanted || this.buffering || this.ended || isRecent(this.pausedAt)) return;
+    if (!isPlaying) return this.onSilence(player);
+    player.timeUpdateEventInterval = TICK_SEC;
+    this.tick();
+  }
+
+  private onTime(player: VideoPlayer, currentTime: number): void {
+    if (!isRecent(this.soughtAt)) this.positionSec = currentTime;
+    if (this.sounding) this.tick();
+    else if (!isRecent(this.statusChangedAt)) this.onSilence(player);
+  }
+
+  private onSilence(player: VideoPlayer): void {
+    // Android also reports a stop while it refills after a seek. Later ticks tell whether it was a pause.
+    if (this.wanted && (this.buffering || isRecent(this.pausedAt))) return;
+    // Android would tick all night for a paused player.
+    player.timeUpdateEventInterval = 0;
+    if (!this.wanted || this.ended) return;
     if (this.remainingSec <= END_MARGIN_SEC) return this.end();
     this.wanted = false;
     this.events.onPause(this);
-  }
-
-  private onTime(currentTime: number): void {
-    if (!this.sounding) return;
-    if (!isRecent(this.soughtAt)) this.positionSec = currentTime;
-    this.tick();
   }
 
   private tick(): void {

@@ -56,6 +56,17 @@ describe.each(platforms)('narration on %s', (platform) => {
     expect(state().positionSec).toBe(0);
   });
 
+  it('notices a pause that comes in the middle of a skip', async () => {
+    const { phone, state, savedSec, start } = bedtime(platform);
+    await start(300);
+    await phone.pass(1);
+    phone.card.currentTime = 130;
+    phone.pressOnLockScreen('pause');
+    phone.unlock();
+    await phone.pass(1);
+    expect([state().status, savedSec('story')]).toEqual(['paused', 130]);
+  });
+
   it('ends after a skip past the end, and then plays from the start', async () => {
     const { phone, controller, state, savedSec, start } = bedtime(platform);
     await start(300);
