@@ -86,7 +86,12 @@ export class Track {
   }
 
   setVolume(volume: number): void {
-    if (this.ready && volume !== this.volume) this.ready.volume = volume;
+    if (this.ready && volume !== this.volume) {
+      // On Android, two volumes that are on their way to the main thread together take turns for ever.
+      // Reading the position waits for that thread.
+      this.readPosition();
+      this.ready.volume = volume;
+    }
     this.volume = volume;
   }
 
@@ -97,7 +102,8 @@ export class Track {
 
   /** The lock screen can move a paused player without any event. */
   readPosition(): void {
-    if (this.ready && !isRecent(this.soughtAt)) this.positionSec = this.ready.currentTime;
+    const currentTime = this.ready?.currentTime;
+    if (currentTime !== undefined && !isRecent(this.soughtAt)) this.positionSec = currentTime;
   }
 
   release(): void {

@@ -2,7 +2,6 @@ const LOAD_MS = 100;
 
 /** expo-video's native player, with the differences that its Swift and Kotlin sources show. */
 export class FakePlayer {
-  volume = 1;
   playing = false;
   duration = 0;
   status = 'loading';
@@ -18,6 +17,9 @@ export class FakePlayer {
 
   private time = 0;
   private rate = 1;
+  private level = 1;
+  /** Android's main thread has yet to take the last volume. */
+  private volumeInTransit = false;
   private loadingMs = LOAD_MS;
   private sinceTickMs = 0;
   private listeners = new Set<{ name: string; listener: (event: unknown) => void }>();
@@ -34,7 +36,21 @@ export class FakePlayer {
     return this.phone.platform === 'ios';
   }
 
+  get volume() {
+    return this.level;
+  }
+
+  set volume(level) {
+    if (level === this.level) return;
+    // ExoPlayer reports each volume back, and a report that differs from the latest is set again.
+    if (this.volumeInTransit) throw new Error('Two volumes would take turns for ever.');
+    this.level = level;
+    this.volumeInTransit = !this.isIos;
+  }
+
   get currentTime() {
+    // Android answers from the main thread, after all that was sent there before.
+    this.volumeInTransit = false;
     return this.time;
   }
 
@@ -85,6 +101,7 @@ export class FakePlayer {
   }
 
   step(ms: number) {
+    this.volumeInTransit = false;
     if (this.status === 'loading' && (this.loadingMs -= ms) <= 0) return this.finishLoading();
     if (this.playing) this.time = Math.min(this.duration, this.time + (ms / 1000) * this.rate);
     if (this.playing && this.time === this.duration) this.reachEnd();

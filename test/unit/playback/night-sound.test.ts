@@ -16,6 +16,14 @@ describe.each(platforms)('the night sound on a locked %s phone', (platform) => {
     expect(phone.madeWhileLocked).toBe(0);
   });
 
+  it('ends at the last volume of a drag that is faster than the player', async () => {
+    const { phone, settings, start } = bedtime(platform, { nightSound: 'rain' });
+    await start(10);
+    await phone.pass(15);
+    for (const nightSoundVolume of [0.8, 0.5, 0.2]) settings.setState({ nightSoundVolume });
+    expect(phone.loudness).toBe(0.2);
+  });
+
   it('loops for an hour at one level with no timer, until it is stopped', async () => {
     const { phone, start } = bedtime(platform, { nightSound: 'rain' });
     await start(10);
