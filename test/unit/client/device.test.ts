@@ -12,12 +12,22 @@ import { audioFiles } from '@/lib/device/audio-files';
 import { fileNameFor } from '@/lib/device/file-name';
 import { layoutDirection } from '@/lib/device/layout-direction';
 import { sharing } from '@/lib/device/sharing';
+import { tokenVault } from '@/lib/device/token-vault';
 
 import { disk, Paths } from './fake-file-system';
+import { entries } from './memory-storage';
 
 vi.mock('expo-file-system', () => import('./fake-file-system'));
 vi.mock('@react-native-async-storage/async-storage', () => import('./memory-storage'));
 vi.mock('expo', () => ({ reloadAppAsync: vi.fn() }));
+vi.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, secret) => void keychain.set(key, secret),
+  };
+});
 vi.mock('expo-sharing', () => ({ shareAsync: vi.fn() }));
 vi.mock('react-native', () => ({
   I18nManager: { isRTL: false, allowRTL: vi.fn(), forceRTL: vi.fn() },
@@ -105,6 +115,17 @@ describe('sharing', () => {
       { seed: 7 },
     );
   });
+});
+
+test('tokens that the keychain kept from a deleted app sign nobody in', async () => {
+  await tokenVault.write('first family');
+  expect(await tokenVault.read()).toBe('first family');
+
+  entries.clear();
+  expect(await tokenVault.read()).toBeNull();
+
+  await tokenVault.write('second family');
+  expect(await tokenVault.read()).toBe('second family');
 });
 
 test('a change of direction restarts the app once, even where the restart does not take', async () => {
