@@ -75,7 +75,14 @@ export function Navigation() {
       documentTitle={{ enabled: false }}
     >
       {signedIn && <AccountUpkeep />}
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: reducedMotion ? 'fade' : 'default' }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: reducedMotion ? 'fade' : 'default',
+          // From iOS 26 a swipe anywhere goes back, which would take over every slider. The edge still does.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         {signedIn ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
