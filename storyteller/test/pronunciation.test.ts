@@ -36,6 +36,7 @@ describe('phonemes', () => {
     ['ar', 'بسم الله', 'bismillˈaːh'],
     ['ar', 'مريم ويوسف', 'mˈarjam wajˈuːsuf'],
     ['zh', '妈，麻，马，骂。', 'ma→, ma↗, ma↓, ma↘.'],
+    ['hi', 'जज़ाकल्लाहु', 'ʤəzˌaːkəlːˈaːhu'],
     ['zh', '你好', 'ni↗xau↓'],
     ['zh', '月亮', 'ɥe↘lja↘ŋ'],
   ])('in %s say %s', (language, text, sounds) => {
@@ -54,13 +55,13 @@ describe('phonemes', () => {
 });
 
 describe('the lexicon', () => {
-  it.each(['en', 'fr', 'es', 'pt', 'de', 'ar'])(
+  it.each(['en', 'fr', 'es', 'pt', 'de', 'ar', 'hi'])(
     'knows every phrase of faith that the writer uses in %s',
     (language) => {
       const unknown = leadsIn(language).flatMap((lead) =>
         lookUpSounds(lead, language).filter(({ sounds }) => !sounds),
       );
-      expect(unknown.map(({ text }) => text).join()).not.toMatch(/llah|salam|الله|لله|عليكم/i);
+      expect(unknown.map(({ text }) => text).join()).not.toMatch(/llah|salam|الله|لله|عليكم|ल्लाह|सलाम/i);
     },
   );
 

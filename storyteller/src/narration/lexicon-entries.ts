@@ -1,46 +1,50 @@
 /**
- * How it sounds (broad IPA), its Arabic with vowel marks, its Latin spellings with commas between, and
+ * How it sounds (broad IPA), its Arabic with vowel marks, its other spellings with commas between, and
  * its Arabic as a story writes it, where that keeps a mark.
  */
 export type Entry = [sounds: string, arabic: string, spellings: string, written?: string];
 
 export const phrases: Entry[] = [
-  ['alːˈaːh', 'اللَّه', 'Allah'],
-  ['bismilːˈaːh', 'بِسْمِ اللَّه', 'Bismillah'],
-  ['alhˌamdulilːˈaːh', 'الْحَمْدُ لِلَّه', 'Alhamdulillah, Al hamdoulillah, Alhamdoulillah'],
-  ['inʃˌaː alːˈaːh', 'إِنْ شَاءَ اللَّه', 'InshaAllah, Insha Allah, Inshallah, Incha Allah, Inschallah'],
-  ['maːʃˌaː alːˈaːh', 'مَا شَاءَ اللَّه', 'MashaAllah, Masha Allah, Mashallah, Macha Allah, Maschallah'],
-  ['subhˌaːnalːˈaːh', 'سُبْحَانَ اللَّه', 'SubhanAllah, Subhan Allah, Soubhan Allah'],
+  ['alːˈaːh', 'اللَّه', 'Allah, अल्लाह'],
+  ['bismilːˈaːh', 'بِسْمِ اللَّه', 'Bismillah, बिस्मिल्लाह'],
+  ['alhˌamdulilːˈaːh', 'الْحَمْدُ لِلَّه', 'Alhamdulillah, Al hamdoulillah, Alhamdoulillah, अल्हम्दुलिल्लाह'],
+  ['inʃˌaː alːˈaːh', 'إِنْ شَاءَ اللَّه', 'InshaAllah, Insha Allah, Inshallah, Incha Allah, Inschallah, इंशाअल्लाह'],
+  [
+    'maːʃˌaː alːˈaːh',
+    'مَا شَاءَ اللَّه',
+    'MashaAllah, Masha Allah, Mashallah, Macha Allah, Maschallah, माशाअल्लाह',
+  ],
+  ['subhˌaːnalːˈaːh', 'سُبْحَانَ اللَّه', 'SubhanAllah, Subhan Allah, Soubhan Allah, सुब्हानअल्लाह'],
   [
     'ʤazˌaːkalːˈaːhu',
     'جَزَاكَ اللَّهُ',
-    'JazakAllahu, Jazak Allahu, Jazak Allahou, Yazak Allahu, Dschasak Allahu',
+    'JazakAllahu, Jazak Allahu, Jazak Allahou, Yazak Allahu, Dschasak Allahu, जज़ाकल्लाहु',
     'جزاكَ الله',
   ],
   [
     'ʤazˌaːkilːˈaːhu',
     'جَزَاكِ اللَّهُ',
-    'JazakiAllahu, Jazaki Allahu, Jazaki Allahou, Yazaki Allahu, Dschasaki Allahu',
+    'JazakiAllahu, Jazaki Allahu, Jazaki Allahou, Yazaki Allahu, Dschasaki Allahu, जज़ाकिल्लाहु',
     'جزاكِ الله',
   ],
   [
     'ʤazˌaːkumulːˈaːhu',
     'جَزَاكُمُ اللَّهُ',
-    'JazakumAllahu, Jazakum Allahu, Jazakoum Allahou, Yazakum Allahu, Dschasakum Allahu',
+    'JazakumAllahu, Jazakum Allahu, Jazakoum Allahou, Yazakum Allahu, Dschasakum Allahu, जज़ाकुमुल्लाहु',
   ],
   ['ʤazˌaːkumalːˈaːhu', 'جَزَاكُمَا اللَّهُ', 'Jazakuma Allahu'],
   ['xˈajran', 'خَيْرًا', 'khayran, khairan, jairan, chairan'],
   [
     'asːalˈaːmu alˈajkum',
     'السَّلَامُ عَلَيْكُمْ',
-    'Assalamu alaykum, Assalamu alaikum, Assalamu aleikum, Assalamou alaykoum',
+    'Assalamu alaykum, Assalamu alaikum, Assalamu aleikum, Assalamou alaykoum, अस्सलामु अलैकुम',
   ],
   [
     'wa alˈajkum asːalˈaːm',
     'وَعَلَيْكُمُ السَّلَام',
-    'Wa alaykum assalam, Wa alaikum assalam, Wa aleikum assalam, Wa alaykoum assalam',
+    'Wa alaykum assalam, Wa alaikum assalam, Wa aleikum assalam, Wa alaykoum assalam, व अलैकुम अस्सलाम',
   ],
-  ['astˌaɣfirulːˈaːh', 'أَسْتَغْفِرُ اللَّه', 'Astaghfirullah, Astaghfiroullah, Astagfirullah'],
+  ['astˌaɣfirulːˈaːh', 'أَسْتَغْفِرُ اللَّه', 'Astaghfirullah, Astaghfiroullah, Astagfirullah, अस्तग़फ़िरुल्लाह'],
   ['salˈaːm', '', 'salam, salaam'],
   ['kurʔˈaːn', '', 'Quran, Qur’an'],
   ['ramadˈaːn', 'رَمَضَان', 'Ramadan'],

@@ -109,7 +109,7 @@ const PLAIN_LETTERS: Rules = [
 ];
 
 const LONGEST_ENTRY_WORDS = 3;
-const WORD = /((?:[Dd]u|Qur)['’]an?|[\p{Script=Latin}\u0300-\u036f]+|[\u0621-\u0652]+)/u;
+const WORD = /((?:[Dd]u|Qur)['’]an?|[\p{Script=Latin}\u0300-\u036f]+|[\u0621-\u0652]+|[\u0900-\u0963]+)/u;
 const VOWEL_MARKS = /[\u064b-\u0652]/g;
 
 const bySpelling = (entries: Entry[]) =>
@@ -122,12 +122,12 @@ const byArabic = new Map(
   [...phrases, ...names].map((entry) => [entry[3] ?? entry[1].replace(VOWEL_MARKS, ''), entry]),
 );
 
-function findLatin(text: string) {
+function findSpelling(text: string) {
   const key = foldForSearch(text);
   return phraseBySpelling.get(key) ?? (/^\p{Lu}/u.test(text) ? nameBySpelling.get(key) : undefined);
 }
 
-const find = (text: string) => findLatin(text) ?? findArabic(text);
+const find = (text: string) => findSpelling(text) ?? findArabic(text);
 
 /** The text in stretches, of which those that the lexicon knows carry their entry. The longest match wins. */
 function scan(text: string) {

@@ -83,11 +83,11 @@ export const voiceModels: Record<VoiceModel, ModelEntry> = {
       ),
       // Kokoro was trained on neither of these, and speaks them with a foreign accent.
       de: cast(
-        as(0.88, 'af_heart'),
-        as(0.85, 'af_heart', 'af_nicole'),
-        as(0.92, 'bm_george'),
-        as(0.85, 'bf_emma'),
-        as(0.95, 'am_michael'),
+        as(0.82, 'if_sara'),
+        as(0.92, 'hf_alpha', 'af_nicole'),
+        as(0.92, 'bm_george', 'hm_omega'),
+        as(0.85, 'hf_beta'),
+        as(0.95, 'im_nicola', 'hm_psi'),
       ),
       ar: cast(
         as(0.92, 'hf_alpha'),

@@ -10,6 +10,9 @@ const UNSPEAKABLE = /[^\p{L}\p{M}\s.,;:!?¡¿…'‘’"“”„«»\-–—،�
 const FAITH_WORD = /llah|salam|الله|لله|عليكم|ल्लाह|सलाम|真主|安拉|色俩目/i;
 /** A capital in the middle of a sentence. */
 const PROPER_NAME = /(?<=[\p{L},] )\p{Lu}\p{L}+/gu;
+/** Capitalised words that any family's story may hold, folded. */
+const FAMILIAR =
+  'mama mum mummy mom ummi baba dad daddy abu maman papa mamae papai quran coran alcorao ramadan eid maghrib muslim';
 const RUN_WORDS = 3;
 const MIN_FRESH_SHARE = 0.7;
 
@@ -23,6 +26,8 @@ export function createEditor(brief: StoryBrief, names: string[]) {
   const { foreignLetter } = phrasebooks[brief.language];
   const toldRuns = new Set<string>();
   const given = [
+    FAMILIAR,
+    ...names,
     brief.theme,
     brief.previousStory?.text,
     ...brief.children.map(({ description }) => description),
