@@ -54,7 +54,8 @@ function hasPhoneNumber(text: string, matches: Matches): boolean {
     .join(' ');
   const runs = `${text.replace(DATE_OR_YEARS, ',')},${spelledOut}`.match(DIGIT_RUN) ?? [];
   return runs.some((run) => {
-    const enough = announced || /^\d{3}-\d{4}$/.test(run) ? PHONE_DIGITS.announced : PHONE_DIGITS.alone;
+    const enough =
+      announced || /^\d{3,4}-\d{4}(?<!00)$/.test(run) ? PHONE_DIGITS.announced : PHONE_DIGITS.alone;
     if (run.replace(/\D/g, '').length < enough) return false;
     if (/^0\d/.test(run) || (announced && /\d{7}/.test(run))) return true;
     return !isCounting(run) && !ROUND_NUMBER.test(run) && !DECIMAL.test(run);

@@ -6,21 +6,30 @@ import type { Word } from './words';
 const LONGEST_STEM = 30;
 const SHORTEST_MASKED_STEM = 4;
 
+function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item)) ?? [];
+    groups.set(keyOf(item), group);
+    group.push(item);
+  }
+  return groups;
+}
+
 /** Returns a function that finds every vocabulary spelling which fits a typed word. */
 export function createDictionary({ spellings }: Grammar): (word: Word) => Spelling[] {
   const keys = [...spellings.keys()];
-  const compounds = keys
-    .filter((key) => key.startsWith('*'))
+  const starred = keys
+    .filter((key) => key.includes('*'))
     .map((key) => ({ key, stem: key.replaceAll('*', ''), open: key.endsWith('*') }));
+  const compounds = starred.filter(({ key }) => key.startsWith('*'));
+  const openEnded = groupBy(
+    starred.filter(({ open }) => open),
+    ({ stem }) => stem.slice(0, 2),
+  );
 
   const shapeOf = (stem: string) => `${stem.charAt(0)}${stem.length}`;
-  const byShape = new Map<string, string[]>();
-  for (const key of keys) {
-    const shape = shapeOf(key.replaceAll('*', ''));
-    const alike = byShape.get(shape) ?? [];
-    byShape.set(shape, alike);
-    alike.push(key);
-  }
+  const byShape = groupBy(keys, (key) => shapeOf(key.replaceAll('*', '')));
 
   /** Each star or hash of "m*rde" hides one letter. */
   function unmasked(masked: string): string[] {
@@ -46,8 +55,8 @@ export function createDictionary({ spellings }: Grammar): (word: Word) => Spelli
     if (reading.length === 1 || reading.startsWith('=')) return [reading];
     if (/[*#]/.test(reading)) return unmasked(reading.slice(0, LONGEST_STEM));
     const found = [reading];
-    for (let length = 2; length <= Math.min(reading.length, LONGEST_STEM); length += 1) {
-      found.push(`${reading.slice(0, length)}*`);
+    for (const { key, stem } of openEnded.get(reading.slice(0, 2)) ?? []) {
+      if (reading.startsWith(stem)) found.push(key);
     }
     for (const { key, stem, open } of compounds) {
       if (open ? reading.includes(stem) : reading.endsWith(stem)) found.push(key);
@@ -58,7 +67,10 @@ export function createDictionary({ spellings }: Grammar): (word: Word) => Spelli
   return (word) => {
     const found: Spelling[] = [];
     for (const reading of readingsOf(word)) {
-      for (const key of keysFor(reading)) found.push(...(spellings.get(key) ?? []));
+      for (const key of keysFor(reading)) {
+        const fitting = spellings.get(key);
+        if (fitting) found.push(...fitting);
+      }
     }
     return found;
   };

@@ -31,6 +31,16 @@ export function createMatcher(grammar: Grammar) {
     const excused = new Uint8Array(words.length);
     const sameSentence = (a: number, b: number) => words[a]?.sentence === words[b]?.sentence;
 
+    /** For each list, the combinations whose lead may be in the text. They are judged when it is asked for. */
+    const candidates = new Map<Pattern, Set<Combination>>();
+    function noteCombinations(lead: Pattern) {
+      for (const combination of lead.combinations) {
+        const known = candidates.get(combination.list);
+        candidates.set(combination.list, (known ?? new Set<Combination>()).add(combination));
+        if (!known) noteCombinations(combination.list);
+      }
+    }
+
     // One pass: whatever comes before a word has been found by the time the word is read.
     function record(pattern: Pattern, first: number, last: number) {
       const ending = (endings[last] ??= new Map<Pattern, number[]>());
@@ -40,6 +50,7 @@ export function createMatcher(grammar: Grammar) {
       const all = spans.get(pattern) ?? [];
       spans.set(pattern, all);
       all.push({ first, last });
+      if (all.length === 1) noteCombinations(pattern);
 
       for (const choice of pattern.choices) record(choice, first, last);
       for (const { before, gap, whole } of pattern.phrases) {
@@ -86,9 +97,7 @@ export function createMatcher(grammar: Grammar) {
 
     function occurrences(pattern: Pattern): Span[] {
       const found = spans.get(pattern)?.filter(({ first, last }) => !excused[first] && !excused[last]) ?? [];
-      for (const combination of pattern.combinations) {
-        const { lead } = combination;
-        if (!spans.has(lead) && lead.combinations.length === 0) continue;
+      for (const combination of candidates.get(pattern) ?? []) {
         for (const span of combined(combination)) found.push(span);
       }
       return found;

@@ -4,12 +4,13 @@ import { isChinese, plainSpelling, settleApostrophes } from './words';
 export interface Pattern {
   choices: Pattern[];
   phrases: { before: Pattern; gap: number; whole: Pattern }[];
-  /** A list's entries that are judged only when the list is asked for. */
+  /** Those that it leads. */
   combinations: Combination[];
 }
 
 /** An entry whose parts may come in any order, or that other words cancel. */
 export interface Combination {
+  list: Pattern;
   lead: Pattern;
   beside: Pattern[];
   unless: Pattern[];
@@ -133,7 +134,8 @@ export function compileVocabulary(files: Record<string, Record<string, string[]>
       // A list that is named alone brings its own combinations along.
       if (!/^<\w+>$/.test(first)) return;
     }
-    list.combinations.push({
+    lead.combinations.push({
+      list,
       lead,
       beside: beside.map((part) => phrase(part, origin)),
       unless: unless.map((part) => phrase(part, origin)),

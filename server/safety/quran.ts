@@ -34,11 +34,13 @@ export function quotesQuran({ words, isExcused }: Matches): boolean {
     .filter(({ letters }) => letters);
 
   return arabic.some((_, at) => {
-    for (let length = SHORTEST_VERSE_WORDS; length <= RUN_WORDS; length += 1) {
-      const run = arabic.slice(at, at + length);
-      const letters = run.map((word) => word.letters);
-      if (!RUNS.has(letters.join(' ')) || letters.join('').length < FEWEST_LETTERS) continue;
-      if (run.filter(({ excused }) => !excused).length >= SHORTEST_VERSE_WORDS) return true;
+    let run = '';
+    let unexcused = 0;
+    for (const { letters, excused } of arabic.slice(at, at + RUN_WORDS)) {
+      run = run ? `${run} ${letters}` : letters;
+      if (!excused) unexcused += 1;
+      if (unexcused < SHORTEST_VERSE_WORDS || !RUNS.has(run)) continue;
+      if (run.replaceAll(' ', '').length >= FEWEST_LETTERS) return true;
     }
     return false;
   });

@@ -30,9 +30,12 @@ const ARABIC_VOWEL_MARKS = /[\u064b-\u0652]/g;
 function arabicReadings(plain: string): string[] {
   const stems = [plain.replace(/\d/g, (digit) => ARABIC_DIGIT_LETTERS[digit] ?? digit)];
   for (const [prefix, replacement] of ARABIC_PREFIXES) {
-    stems.push(...stems.filter((stem) => prefix.test(stem)).map((stem) => stem.replace(prefix, replacement)));
+    for (const stem of [...stems]) if (prefix.test(stem)) stems.push(stem.replace(prefix, replacement));
   }
-  return stems.flatMap((stem) => [stem, ...ARABIC_SUFFIXES.map((suffix) => stem.replace(suffix, ''))]);
+  for (const stem of [...stems]) {
+    for (const suffix of ARABIC_SUFFIXES) if (suffix.test(stem)) stems.push(stem.replace(suffix, ''));
+  }
+  return stems;
 }
 
 /** Every vocabulary word that a typed word may stand for. */
