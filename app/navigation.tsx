@@ -49,10 +49,10 @@ function AccountUpkeep() {
 function Tabs() {
   return (
     <Tab.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Library" component={LibraryScreen} />
-      <Tab.Screen name="Children" component={ChildrenScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tab.Screen name="Library" getComponent={() => LibraryScreen} />
+      <Tab.Screen name="Children" getComponent={() => ChildrenScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
@@ -86,29 +86,29 @@ export function Navigation() {
         {signedIn ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="ChildForm" component={ChildFormScreen} />
-            <Stack.Screen name="Create" component={CreateScreen} />
-            <Stack.Screen name="ReadAlong" component={ReadAlongScreen} />
-            <Stack.Screen name="Store" component={StoreScreen} />
-            <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-            <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+            <Stack.Screen name="ChildForm" getComponent={() => ChildFormScreen} />
+            <Stack.Screen name="Create" getComponent={() => CreateScreen} />
+            <Stack.Screen name="ReadAlong" getComponent={() => ReadAlongScreen} />
+            <Stack.Screen name="Store" getComponent={() => StoreScreen} />
+            <Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
+            <Stack.Screen name="ChangeEmail" getComponent={() => ChangeEmailScreen} />
             <Stack.Group
               screenOptions={{ ...atNight, animation: reducedMotion ? 'fade' : 'slide_from_bottom' }}
             >
-              <Stack.Screen name="Generating" component={GeneratingScreen} />
-              <Stack.Screen name="Player" component={PlayerScreen} />
-              <Stack.Screen name="NightSounds" component={NightSoundsScreen} />
+              <Stack.Screen name="Generating" getComponent={() => GeneratingScreen} />
+              <Stack.Screen name="Player" getComponent={() => PlayerScreen} />
+              <Stack.Screen name="NightSounds" getComponent={() => NightSoundsScreen} />
             </Stack.Group>
           </>
         ) : (
           <Stack.Group screenOptions={atNight}>
-            <Stack.Screen name="Welcome" component={WelcomeScreen} />
-            <Stack.Screen name="SignIn" component={SignInScreen} />
-            <Stack.Screen name="SignUp" component={SignUpScreen} />
-            <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+            <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+            <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+            <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />
+            <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
           </Stack.Group>
         )}
-        <Stack.Screen name="Privacy" component={PrivacyScreen} navigationKey={String(signedIn)} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} navigationKey={String(signedIn)} />
       </Stack.Navigator>
     </NavigationContainer>
   );
