@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LibraryEmpty } from '@/components/library/library-empty';
@@ -20,9 +20,7 @@ export function LibraryScreen() {
   const { t } = useTranslation(['library', 'common']);
   const { errorText } = useErrorText();
   const online = useOnline();
-  const [typed, setTyped] = useState('');
-  // A letter shows at once, and the covers of its results are drawn after it.
-  const search = useDeferredValue(typed);
+  const [search, setSearch] = useState('');
   const [favourites, setFavourites] = useState(false);
   const [question, ask] = useState<StoryQuestion>();
   const { stories, error, refetch, loadMore, isLoadingMore } = useStories({ search, favourites });
@@ -39,7 +37,7 @@ export function LibraryScreen() {
   );
   const tools = (
     <>
-      <SearchField label={t('search')} value={typed} onChangeText={setTyped} />
+      <SearchField label={t('search')} value={search} onChangeText={setSearch} />
       {stories && <OfflineBanner />}
       {stories && online && error && (
         <Banner

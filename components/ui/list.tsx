@@ -9,7 +9,9 @@ export function List<Item extends { id: string }>(props: FlatListProps<Item>) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
-      windowSize={7}
+      windowSize={5}
+      // A batch cannot be interrupted, so a key or a tap waits for it.
+      maxToRenderPerBatch={4}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}
       ItemSeparatorComponent={Gap}

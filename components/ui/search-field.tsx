@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -20,6 +21,15 @@ export function SearchField({ label, placeholder = label, value, onChangeText }:
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { input, frame, isFocused } = useInputLook();
+
+  // A letter shows at once. Its results are drawn after it, and give way to the next letter.
+  const [typed, setTyped] = useOptimistic(value);
+  const change = (text: string) =>
+    startTransition(() => {
+      setTyped(text);
+      onChangeText(text);
+    });
+
   return (
     <View style={[frame, !isFocused && { borderColor: colors.border }]}>
       <View style={styles.icon}>
@@ -30,20 +40,20 @@ export function SearchField({ label, placeholder = label, value, onChangeText }:
         role="searchbox"
         aria-label={label}
         placeholder={placeholder}
-        value={value}
-        onChangeText={onChangeText}
+        value={typed}
+        onChangeText={change}
         maxLength={limits.search.max}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
       />
-      {value !== '' && (
+      {typed !== '' && (
         <IconButton
           icon="close"
           iconSize={20}
           color="muted"
           label={t('actions.clear')}
-          onPress={() => onChangeText('')}
+          onPress={() => change('')}
         />
       )}
     </View>

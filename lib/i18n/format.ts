@@ -35,9 +35,17 @@ const localeOf = (language: Language) => `${language}-u-nu-latn`;
 
 export const formatNumber = (value: number, language: Language) => value.toLocaleString(localeOf(language));
 
+/** Making a format costs far more than using it, and every library row has a date. */
+const dateFormats: Record<string, Intl.DateTimeFormat> = {};
+
 /** The year is left out while it is this one. */
 export function formatDate(iso: string, language: Language): string {
   const date = new Date(iso);
   const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
-  return date.toLocaleDateString(localeOf(language), { day: 'numeric', month: 'short', year });
+  const format = (dateFormats[`${language} ${year}`] ??= new Intl.DateTimeFormat(localeOf(language), {
+    day: 'numeric',
+    month: 'short',
+    year,
+  }));
+  return format.format(date);
 }
