@@ -52,6 +52,12 @@ async function loadChildren(tx: Transaction, { accountId, childIds }: StoryReque
   });
 }
 
+/** A name typed in a hurry, with no capital at all, still opens a sentence properly. */
+function capitalised(name: string): string {
+  if (name !== name.toLowerCase()) return name;
+  return name.replace(/(?<=^|[ -])\p{Ll}/gu, (letter) => letter.toUpperCase());
+}
+
 /** Checks, spends and queues, all or nothing. A repeated key gives the first story, at no cost. */
 export function createStory(db: Database, deadlines: Deadlines, request: StoryRequest): Promise<Story> {
   return db.transaction(async (tx) => {
@@ -76,7 +82,7 @@ export function createStory(db: Database, deadlines: Deadlines, request: StoryRe
         id,
         challengeId: request.challengeId || null,
         theme: request.theme || null,
-        childSnapshot: featured.map(({ name, age, gender }) => ({ name, age, gender })),
+        childSnapshot: featured.map(({ name, age, gender }) => ({ name: capitalised(name), age, gender })),
         childDetails: featured.map(({ description, spokenName }) => ({ description, spokenName })),
         searchText: searchTextOf('', featured),
         deadlineAt: deadlineIn(deadlines.queueMs),

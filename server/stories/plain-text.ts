@@ -8,10 +8,14 @@ const EMOJI =
 /** Markup that the writer opened and never closed. Inside a word it may be spelling, as in Sa`d. */
 const STRAY_MARKUP = /[*#]|(?<![\p{L}\p{N}])[_`~]+|[_`~]+(?![\p{L}\p{N}])/gu;
 const UNSTORABLE = /(?!\s)[\p{Cc}\p{Cs}]/gu;
+/** French sets these marks off with a space, at which a line must not break. */
+const SPACE_BESIDE_MARK = / (?=[?!:;]|»(?!\p{L}))|(?<=(?<![\p{L}.,!?…])«) /gu;
 
 function plainLine(markdown: string): string {
   const bare = removeMarkdown(markdown.replace(UNSTORABLE, '').replace(EMOJI, '').trim());
-  return tidyText(bare.replace(STRAY_MARKUP, '')).replace(/ (?=[,،]|\.(?!\.))/g, '');
+  return tidyText(bare.replace(STRAY_MARKUP, ''))
+    .replace(/ (?=[,،]|\.(?!\.))/g, '')
+    .replace(SPACE_BESIDE_MARK, '\u00a0');
 }
 
 /** What is shown and spoken of a writer's text. Blank lines part it, and a part without words is dropped. */
@@ -25,5 +29,5 @@ export function plainParagraphs(markdown: string): string[] {
 export function plainTitle(markdown: string): string {
   return plainParagraphs(markdown)
     .join(' ')
-    .replace(/^["“„«《] ?([^"“”„«»《》]+?) ?["“”»》]$/, '$1');
+    .replace(/^["“„«《]\s?([^"“”„«»《》]+?)\s?["“”»》]$/, '$1');
 }

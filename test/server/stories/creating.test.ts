@@ -7,6 +7,14 @@ const world = storyWorld();
 const { storyteller } = world;
 
 describe('asking for a story', () => {
+  it.each([
+    ['muhammad', 'Muhammad'],
+    ['abdul-rahman émile', 'Abdul-Rahman Émile'],
+    ['Nur al-Huda', 'Nur al-Huda'],
+  ])('writes the name %s as %s', async (name, written) => {
+    expect((await makeStory(world.parent, { name })).title).toContain(written);
+  });
+
   it('makes one story of a double tap, and gives it again after a lost reply, whatever has changed since', async () => {
     const { parent } = world;
     const child = await addChild(parent);

@@ -12,12 +12,16 @@ describe('a writer’s text', () => {
     ['One\r\nline\r\n\r\n* * *\n\nTwo\u0000\ud800', ['One line', 'Two']],
     ['小明说：**你好**！🌙', ['小明说：你好！']],
     ['✨ --- ✨', []],
+    [
+      '— Bonsoir ! dit Aïcha ... « Tu dors ? »',
+      ['— Bonsoir\u00a0! dit Aïcha ... «\u00a0Tu dors\u00a0?\u00a0»'],
+    ],
   ])('%j is shown as %j', (markdown, paragraphs) => {
     expect(plainParagraphs(markdown)).toEqual(paragraphs);
   });
 
   it.each([
-    '— Bonsoir ! dit Aïcha ... « Tu dors ? »',
+    'Sie sagte: »Gute Nacht!« und ging.',
     '—¿Vienes? —preguntó Sa’d.',
     'قَالَتْ مَرْيَمُ: «الحَمْدُ لله»، ثم نامت.',
     'क्‍ष और ज़ारा।',
