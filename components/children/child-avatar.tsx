@@ -22,7 +22,7 @@ export function ChildAvatar({
 }) {
   const { colors } = useTheme();
   const { fill, edge, ink } = looks[gender];
-  const initial = /\p{L}/u.exec(name)?.[0].toUpperCase();
+  const initial = /(?!\p{Lm})\p{L}/u.exec(name)?.[0].toUpperCase();
   return (
     <View
       aria-hidden

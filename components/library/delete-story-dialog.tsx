@@ -15,9 +15,10 @@ interface DeleteStoryDialogProps {
   story: StorySummary;
   visible: boolean;
   onClose: () => void;
+  onDeleted?: () => void;
 }
 
-export function DeleteStoryDialog({ story, visible, onClose }: DeleteStoryDialogProps) {
+export function DeleteStoryDialog({ story, visible, onClose, onDeleted }: DeleteStoryDialogProps) {
   const { t } = useTranslation(['library', 'common']);
   const { errorText } = useErrorText();
   const online = useOnline();
@@ -30,6 +31,7 @@ export function DeleteStoryDialog({ story, visible, onClose }: DeleteStoryDialog
 
   function finish() {
     onClose();
+    onDeleted?.();
     showToast(t('delete.done'));
   }
 

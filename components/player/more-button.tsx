@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteStoryDialog } from '@/components/library/delete-story-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet, SheetAction } from '@/components/ui/sheet';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -12,14 +13,16 @@ import type { Story } from '@shared/contracts/stories';
 import { ReportSheet } from './report-sheet';
 import { StoryParts } from './story-parts';
 
+type SheetName = 'more' | 'report' | 'delete';
+
 export function MoreButton({ story }: { story: Story }) {
   const { t } = useTranslation(['player', 'library']);
   const navigation = useAppNavigation();
   const isQueued = useIsUpNext(story.id);
   const isLoaded = useStoryStatus(story.id) !== 'idle';
-  // iOS shows one sheet at a time, so the report waits until this one has gone.
-  const [sheet, setSheet] = useState<'more' | 'beforeReport' | 'report'>();
-  const close = () => setSheet(undefined);
+  // iOS shows one sheet at a time, so the next waits until this one has gone.
+  const [{ shown }, setSheets] = useState<{ shown?: SheetName; next?: SheetName }>({});
+  const close = () => setSheets({});
 
   const toggleQueued = () => {
     close();
@@ -34,12 +37,12 @@ export function MoreButton({ story }: { story: Story }) {
 
   return (
     <>
-      <IconButton icon="more-horiz" label={t('more')} onPress={() => setSheet('more')} />
+      <IconButton icon="more-horiz" label={t('more')} onPress={() => setSheets({ shown: 'more' })} />
       <Sheet
         title={story.title}
-        visible={sheet === 'more'}
+        visible={shown === 'more'}
         onClose={close}
-        onClosed={() => setSheet((now) => (now === 'beforeReport' ? 'report' : now))}
+        onClosed={() => setSheets((now) => (now.next ? { shown: now.next } : now))}
       >
         {(isQueued || !isLoaded) && (
           <SheetAction
@@ -52,10 +55,22 @@ export function MoreButton({ story }: { story: Story }) {
         <SheetAction
           icon="outlined-flag"
           label={t('report.title')}
-          onPress={() => setSheet('beforeReport')}
+          onPress={() => setSheets({ next: 'report' })}
+        />
+        <SheetAction
+          icon="delete-outline"
+          label={t('library:actions.delete')}
+          danger
+          onPress={() => setSheets({ next: 'delete' })}
         />
       </Sheet>
-      <ReportSheet key={story.id} story={story} visible={sheet === 'report'} onClose={close} />
+      <ReportSheet key={story.id} story={story} visible={shown === 'report'} onClose={close} />
+      <DeleteStoryDialog
+        story={story}
+        visible={shown === 'delete'}
+        onClose={close}
+        onDeleted={() => navigation.popTo('Tabs')}
+      />
     </>
   );
 }

@@ -144,3 +144,17 @@ test('a report needs a reason, survives a failed send, and is stored with its no
     await backend.query('select reason, note from story_reports where story_id = $1', [story.id]),
   ).toEqual([{ reason: 'frightening', note: 'The wind scared her.' }]);
 });
+
+test('a story can be deleted from the Player, even while it plays', async ({ page, phone, parent }) => {
+  const story = await parent.addStory();
+  await phone.launch(parent);
+  await openStory(page, story);
+  await play(page);
+  await button(page, 'More about this story').click();
+  await button(page, 'Delete story').click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(button(page, 'Create your first story')).toBeVisible();
+  await expect(page.locator('video')).toHaveCount(0);
+  expect((await parent.get(`/stories/${story.id}`)).status).toBe(404);
+});
