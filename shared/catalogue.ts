@@ -27,6 +27,8 @@ export interface Challenge extends Category {
 export interface Value extends Challenge {
   transliteration?: string;
   category: string;
+  /** The app does not suggest it for a younger child. A parent may still choose it. */
+  fromAge?: number;
 }
 
 export const categories: readonly Category[] = categoryData;

@@ -11,12 +11,16 @@ const LATELY = 30;
 
 const isWritten = (story: StorySummary) => story.status !== 'failed';
 
-/** A value that the family has not had lately, from another category than the last story's. */
+/** A value that the family has not had lately, from a new category, and fit for the youngest. */
 function freshValue(last: StorySummary, library: readonly StorySummary[], seed: string): Value {
   const recent = [last, ...library.slice(0, LATELY).filter(isWritten)];
   const heard = new Set(recent.flatMap((story) => story.valueIds));
   const lastCategories = last.valueIds.map((id) => findValue(id)?.category);
-  const fresh = values.filter(({ id, category }) => !heard.has(id) && !lastCategories.includes(category));
+  const youngest = Math.min(...last.childSnapshot.map(({ age }) => age));
+  const fresh = values.filter(
+    ({ id, category, fromAge = 0 }) =>
+      !heard.has(id) && !lastCategories.includes(category) && fromAge <= youngest,
+  );
   return seededRandom(`${last.id}/${seed}`).pick(fresh);
 }
 

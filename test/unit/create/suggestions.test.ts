@@ -16,6 +16,10 @@ const story = fc.record({
   id: fc.uuid(),
   status: fc.constant('ready'),
   childIds: fc.shuffledSubarray(idsOf(family), { minLength: 1, maxLength: 4 }),
+  childSnapshot: fc.array(fc.record({ age: fc.integer({ min: 1, max: 14 }) }), {
+    minLength: 1,
+    maxLength: 4,
+  }),
   valueIds: fc.shuffledSubarray(idsOf(values), { minLength: 1, maxLength: 3 }),
   challengeId: fc.constantFrom(null, 'gentle-hands'),
   theme: fc.constantFrom(null, 'A kitten'),
@@ -54,6 +58,20 @@ describe('Tonight', () => {
       }),
       { seed: 1 },
     );
+  });
+
+  it('offers a toddler no value that is meant for school age', () => {
+    const offered = (ages) =>
+      Array.from(
+        { length: 100 },
+        (_, day) =>
+          findValue(
+            suggestTonight([{ ...first, childSnapshot: ages.map((age) => ({ age })) }], family, String(day))
+              .valueIds[0],
+          ).fromAge,
+      );
+    expect(offered([9, 2])).not.toContain(7);
+    expect(offered([9, 7])).toContain(7);
   });
 
   it('stays the same all evening, and varies over a week', () => {
