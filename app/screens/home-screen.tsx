@@ -28,11 +28,10 @@ export function HomeScreen() {
       <HomeHeader />
       {stories ? <OfflineBanner message={t('offline')} /> : <PendingState error={error} onRetry={refetch} />}
       {stories && recent.length === 0 && <FirstStory />}
-      {stories && recent.length > 0 && (
+      {recent.length > 0 && (
         <>
           <BedtimeCards library={stories} />
           <Button variant="tonal" icon="add" label={t('create')} disabled={!online} onPress={startStory} />
-          <RecentStories stories={recent} />
         </>
       )}
       <Button
@@ -41,6 +40,7 @@ export function HomeScreen() {
         label={t('nightSounds')}
         onPress={() => navigation.navigate('NightSounds')}
       />
+      {recent.length > 0 && <RecentStories stories={recent} />}
     </Screen>
   );
 }

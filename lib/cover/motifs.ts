@@ -206,3 +206,13 @@ export const motifs = [
   minaret,
   lighthouse,
 ] as const;
+
+/** A night sound's cover is seeded by its name, and shows where it might be heard. */
+export const nightSoundMotifs: Partial<Record<string, (typeof motifs)[number]>> = {
+  rain: village,
+  ocean: lighthouse,
+  stream: oasis,
+  crickets: garden,
+  campfire: tent,
+  brown: lanterns,
+};

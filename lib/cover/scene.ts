@@ -1,7 +1,7 @@
 import { lights, skies, type Sky } from '@/constants/skies';
 import { type Random, seededRandom } from '@shared/random';
 
-import { type Layer, motifs } from './motifs';
+import { type Layer, motifs, nightSoundMotifs } from './motifs';
 import { crescent, disc, path, sparkle } from './shapes';
 
 /** A scene is 100 wide and 110 high. A square cover leaves out the top of its sky. */
@@ -41,7 +41,7 @@ export function coverDesign(storyId: string) {
   const random = seededRandom(storyId);
   // The moon stays inside the arch, and above the tallest motif.
   const moon = { x: random.range(35, 65), y: random.range(32, 40), r: random.range(8, 9.5) };
-  return { sky: random.pick(skies), motif: random.pick(motifs), moon };
+  return { sky: random.pick(skies), motif: nightSoundMotifs[storyId] ?? random.pick(motifs), moon };
 }
 
 export function drawScene(storyId: string, { sky, motif, moon } = coverDesign(storyId)): Scene {
