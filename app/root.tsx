@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ComponentType, useEffect, useState } from 'react';
 
 import { ToastHost } from '@/components/ui/toast';
+import { playback } from '@/lib/playback/playback';
 import type { Services } from '@/lib/services';
 
 import { ErrorBoundary } from './error-boundary';
@@ -21,6 +22,8 @@ export function createApp(services: Services): ComponentType {
       if (isReady) SplashScreen.hide();
       else void started.then(() => setIsReady(true));
     }, [isReady]);
+    // Swiping the app away on Android unmounts it and removes the lock screen's card, but stops no player.
+    useEffect(() => () => playback.stop(), []);
 
     if (!isReady) return null;
     return (

@@ -136,3 +136,10 @@ it('plays a night sound alone', async () => {
   await press('Campfire', 'radio');
   expect((await sounding()).map(({ source }) => source.metadata.title)).toEqual(['Campfire']);
 });
+
+it('falls silent when the app is swiped away', async () => {
+  await openPlayer();
+  expect(await sounding()).toHaveLength(1);
+  await screen.unmountAsync();
+  expect(phone.players).toHaveLength(0);
+});
