@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { space } from '@/constants/layout';
+import { useDirection } from '@/lib/i18n/i18n';
 import type { TabParams } from '@/lib/routes';
 import { useTheme } from '@/lib/theme/theme';
 
@@ -23,9 +24,10 @@ const LABEL_FONT_SCALE = 1.2;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const dir = useDirection();
 
   return (
-    <View style={{ backgroundColor: colors.background, paddingBottom: insets.bottom }}>
+    <View {...{ dir }} style={{ backgroundColor: colors.background, paddingBottom: insets.bottom }}>
       <MiniPlayer />
       <View role="tablist" style={[styles.bar, { borderColor: colors.border }]}>
         {state.routes.map(({ key, name }, index) => {
@@ -67,6 +69,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  bar: { flexDirection: 'row', paddingHorizontal: space.xs, borderTopWidth: 1 },
+  // All four are equally wide, unless a long label needs more.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '22%',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.sm,
+  },
 });

@@ -44,4 +44,4 @@ export function ChoiceTiles({ withStory }: { withStory: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.sm } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

@@ -5,6 +5,7 @@ import { useCardStyle } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useHasLargeText } from '@/components/ui/use-has-large-text';
 import { space } from '@/constants/layout';
 import { useTimerText } from '@/hooks/use-timer-text';
 
@@ -17,15 +18,16 @@ interface TileProps {
   onPress: () => void;
 }
 
-/** Three fit in a row. */
+/** Three fit in a row, and with large text each has its own. */
 export function Tile({ icon, value, label, isSet, onPress }: TileProps) {
   const isChoice = label === undefined;
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       role={isChoice ? 'radio' : 'button'}
       aria-checked={isChoice ? isSet : undefined}
       onPress={onPress}
-      style={[useCardStyle(isChoice && isSet), styles.tile]}
+      style={[useCardStyle(isChoice && isSet), styles.tile, hasLargeText && styles.wide]}
     >
       <Icon name={icon} size={isChoice ? 28 : 22} color={isSet ? 'primary' : 'muted'} />
       <Text variant={isChoice ? 'small' : 'body'} weight="bold" align="center" style={styles.value}>
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingHorizontal: space.xs,
   },
+  wide: { flexBasis: '60%' },
   value: { fontVariant: ['tabular-nums'] },
 });

@@ -59,7 +59,7 @@ function QueuedStory({ story, onPress }: { story: StorySummary; onPress: () => v
           <Text weight="bold" align="start" language={language} numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="small" color="muted">
+          <Text variant="small" color="muted" numberOfLines={1}>
             {isKept ? names : t('upNext.notKept')}
           </Text>
         </View>

@@ -5,6 +5,7 @@ import { useCardStyle } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { space } from '@/constants/layout';
 import type { Product } from '@/lib/billing';
 import { packCredits, type ProductId } from '@shared/enums';
@@ -34,12 +35,13 @@ export function PackChoices({ products, selected, onChoose }: Props) {
 function Pack({ productId, price, selected, onPress }: Product & { selected: boolean; onPress: () => void }) {
   const { t } = useTranslation('store');
   const count = packCredits[productId];
+  const isCramped = useIsCramped();
   return (
     <Touchable
       role="radio"
       aria-checked={selected}
       aria-label={t('packLabel', { count, price })}
-      style={[useCardStyle(selected), styles.pack]}
+      style={[useCardStyle(selected), styles.pack, isCramped && styles.wholeRow]}
       onPress={onPress}
     >
       <View style={styles.words}>
@@ -61,7 +63,8 @@ function Pack({ productId, price, selected, onPress }: Product & { selected: boo
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   pack: { flexBasis: '40%', flexGrow: 1, gap: space.xs, padding: space.md },
+  wholeRow: { flexBasis: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   words: { flexGrow: 1 },
-  priceRow: { flexDirection: 'row', alignItems: 'center' },
-  price: { flex: 1 },
+  priceRow: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  price: { flexGrow: 1 },
 });
