@@ -28,7 +28,7 @@ export function HomeScreen() {
       <HomeHeader />
       {stories ? <OfflineBanner message={t('offline')} /> : <PendingState error={error} onRetry={refetch} />}
       {stories && recent.length === 0 && <FirstStory />}
-      {recent.length > 0 && (
+      {stories && recent.length > 0 && (
         <>
           <BedtimeCards library={stories} />
           <Button variant="tonal" icon="add" label={t('create')} disabled={!online} onPress={startStory} />

@@ -17,7 +17,7 @@ import { useSaveChild } from '@/hooks/use-children';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useOnline } from '@/hooks/use-online';
 import { ApiError } from '@/lib/api/api-error';
-import { type Child, newChildSchema } from '@shared/contracts/children';
+import { type Child, type NewChild, newChildSchema } from '@shared/contracts/children';
 import { limits } from '@shared/limits';
 
 import { DeleteChild } from './delete-child';
@@ -25,7 +25,9 @@ import { GenderTiles } from './gender-tiles';
 import { HearName } from './hear-name';
 import { LeaveGuard } from './leave-guard';
 
-const BLANK: Partial<z.input<typeof newChildSchema>> = { name: '', age: '', description: '', spokenName: '' };
+type TypedChild = z.input<typeof newChildSchema>;
+
+const BLANK: Partial<TypedChild> = { name: '', age: '', description: '', spokenName: '' };
 
 const refusedField = (error: unknown) =>
   error instanceof ApiError ? newChildSchema.keyof().safeParse(error.field).data : undefined;
@@ -36,7 +38,7 @@ export function ChildForm({ child }: { child?: Child }) {
   const navigation = useAppNavigation();
   const online = useOnline();
   const saving = useSaveChild();
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm<TypedChild, unknown, NewChild>({
     resolver: zodResolver(newChildSchema),
     defaultValues: child ? { ...child, age: String(child.age) } : BLANK,
   });

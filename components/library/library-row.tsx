@@ -19,18 +19,21 @@ export const LibraryRow = memo(function LibraryRow({ story, onAsk }: LibraryRowP
   const { title } = useStoryTitle(story);
   return (
     <SwipeToDelete onSwiped={() => onAsk({ story, about: 'delete' })}>
-      <StoryRow
-        story={story}
-        detailed
-        trailing={
-          <IconButton
-            icon="more-vert"
-            color="muted"
-            label={t('story.options', { title })}
-            onPress={() => onAsk({ story, about: 'options' })}
-          />
-        }
-      />
+      {(isSliding) => (
+        <StoryRow
+          isSliding={isSliding}
+          story={story}
+          detailed
+          trailing={
+            <IconButton
+              icon="more-vert"
+              color="muted"
+              label={t('story.options', { title })}
+              onPress={() => onAsk({ story, about: 'options' })}
+            />
+          }
+        />
+      )}
     </SwipeToDelete>
   );
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -7,11 +7,17 @@ import { space } from '@/constants/layout';
 import { useDirection } from '@/lib/i18n/i18n';
 import { useTheme } from '@/lib/theme/theme';
 
+interface SwipeToDeleteProps {
+  onSwiped: () => void;
+  children: (isSliding: boolean) => ReactNode;
+}
+
 /** A swipe towards the start of the line calls `onSwiped`, and the row slides back. */
-export function SwipeToDelete({ onSwiped, children }: { onSwiped: () => void; children: ReactNode }) {
+export function SwipeToDelete({ onSwiped, children }: SwipeToDeleteProps) {
   const { colors } = useTheme();
   const dir = useDirection();
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSliding, setSliding] = useState(false);
 
   const bin = () => (
     <View style={[styles.bin, { backgroundColor: colors.danger }]}>
@@ -31,10 +37,12 @@ export function SwipeToDelete({ onSwiped, children }: { onSwiped: () => void; ch
         ref={swipeable}
         {...(dir === 'rtl' ? { renderLeftActions: bin } : { renderRightActions: bin })}
         overshootFriction={8}
+        onSwipeableOpenStartDrag={() => setSliding(true)}
         onSwipeableOpen={finish}
+        onSwipeableClose={() => setSliding(false)}
       >
         <View {...{ dir }} style={[styles.row, { backgroundColor: colors.background }]}>
-          {children}
+          {children(isSliding)}
         </View>
       </Swipeable>
     </View>

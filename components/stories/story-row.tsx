@@ -24,24 +24,22 @@ const COVER = 56;
 interface StoryRowProps {
   story: StorySummary;
   detailed?: boolean;
+  /** Letting go of a swipe is not a tap. */
+  isSliding?: boolean;
   trailing?: ReactNode;
 }
 
-export function StoryRow({ story, detailed, trailing }: StoryRowProps) {
+export function StoryRow({ story, detailed, isSliding, trailing }: StoryRowProps) {
   const { t } = useTranslation(['library', 'create']);
   const navigation = useAppNavigation();
   const card = useCardStyle();
   const { title, names, language } = useStoryTitle(story);
   const { status } = story;
+  const open = () => navigation.navigate(status === 'ready' ? 'Player' : 'Generating', { storyId: story.id });
 
   return (
     <View style={styles.row}>
-      <Touchable
-        onPress={() =>
-          navigation.navigate(status === 'ready' ? 'Player' : 'Generating', { storyId: story.id })
-        }
-        style={styles.story}
-      >
+      <Touchable onPress={isSliding ? undefined : open} style={styles.story}>
         {status === 'failed' ? (
           <View style={[card, styles.noCover]}>
             <Icon name="nights-stay" color="muted" />

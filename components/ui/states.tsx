@@ -81,7 +81,7 @@ export function LoadingState({ rows = 5 }: { rows?: number }) {
   );
 }
 
-export function ErrorState({ message, onRetry }: { message: string; onRetry: () => void }) {
+function ErrorState({ message, onRetry }: { message: string; onRetry: () => void }) {
   const { t } = useTranslation();
   const action = { label: t('actions.tryAgain'), onPress: onRetry };
   return <EmptyState icon="nights-stay" title={t('errorTitle')} message={message} action={action} />;
