@@ -80,7 +80,8 @@ export function Slider({
   return (
     <LeftToRight
       accessible
-      role="slider"
+      // VoiceOver adjusts it only under this name: React Native gives `role="slider"` no trait on iOS.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-disabled={disabled}

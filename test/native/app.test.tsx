@@ -56,7 +56,7 @@ async function openPlayer() {
   const [play] = await screen.findAllByRole('button', { name: `Play ${story.title}` }, PATIENCE);
   fireEvent.press(play);
   await press(/^Continue listening/);
-  await find('slider', 'Place in the story');
+  await find('adjustable', 'Place in the story');
 }
 
 async function share(what) {
@@ -112,7 +112,6 @@ it('redraws only what shows the time while a story plays', async () => {
 it('reads along from the right with the screen awake, and plays from a tapped paragraph', async () => {
   await openPlayer();
   await press('Read along');
-  await press('Night mode', 'switch');
   const paragraph = await screen.findByText('وانتظرت حتى كبرت.');
   expect(paragraph).toHaveStyle({ writingDirection: 'rtl', textAlign: 'right' });
   expect(useKeepAwake).toHaveBeenCalled();
@@ -142,4 +141,14 @@ it('falls silent when the app is swiped away', async () => {
   expect(await sounding()).toHaveLength(1);
   await screen.unmountAsync();
   expect(phone.players).toHaveLength(0);
+});
+
+it('lets a screen reader move the scrubber', async () => {
+  await openPlayer();
+  const [player] = await sounding();
+  const before = player.currentTime;
+  fireEvent(await find('adjustable', 'Place in the story'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  expect(player.currentTime).toBe(Math.floor(before) + 15);
 });
