@@ -6,8 +6,8 @@ import { useAnnouncement } from '@/components/ui/use-announcement';
 export function StepTitle({ title, hint }: { title: string; hint?: string }) {
   useAnnouncement(title);
   return (
-    <View>
-      <Text role="heading" aria-live="polite" variant="title">
+    <View aria-live="polite">
+      <Text role="heading" variant="title">
         {title}
       </Text>
       {hint ? (
