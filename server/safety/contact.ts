@@ -73,7 +73,7 @@ function hasLink(text: string, matches: Matches): boolean {
 }
 
 export function hasContactDetails(typed: string, matches: Matches): boolean {
-  const text = toAsciiDigits(unveil(typed));
+  const text = toAsciiDigits(unveil(typed)).replace(/ ?[([{]at[)\]}] ?/gi, '@');
   return (
     matches.has('contact') ||
     HANDLE.test(text) ||

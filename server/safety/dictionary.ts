@@ -1,3 +1,4 @@
+import { addTo } from './add-to';
 import type { Grammar, Spelling } from './notation';
 import { readingsOf } from './readings';
 import type { Word } from './words';
@@ -8,11 +9,7 @@ const SHORTEST_MASKED_STEM = 4;
 
 function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
   const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item)) ?? [];
-    groups.set(keyOf(item), group);
-    group.push(item);
-  }
+  for (const item of items) addTo(groups, keyOf(item), item);
   return groups;
 }
 

@@ -1,3 +1,4 @@
+import { addTo } from './add-to';
 import { createDictionary } from './dictionary';
 import { type Combination, type Grammar, listNamed, type Pattern, type Spelling } from './notation';
 import type { Word } from './words';
@@ -44,13 +45,10 @@ export function createMatcher(grammar: Grammar) {
     // One pass: whatever comes before a word has been found by the time the word is read.
     function record(pattern: Pattern, first: number, last: number) {
       const ending = (endings[last] ??= new Map<Pattern, number[]>());
-      const starts = ending.get(pattern) ?? [];
-      if (starts.includes(first)) return;
-      ending.set(pattern, [...starts, first]);
-      const all = spans.get(pattern) ?? [];
-      spans.set(pattern, all);
-      all.push({ first, last });
-      if (all.length === 1) noteCombinations(pattern);
+      if (ending.get(pattern)?.includes(first)) return;
+      if (!spans.has(pattern)) noteCombinations(pattern);
+      addTo(ending, pattern, first);
+      addTo(spans, pattern, { first, last });
 
       for (const choice of pattern.choices) record(choice, first, last);
       for (const { before, gap, whole } of pattern.phrases) {

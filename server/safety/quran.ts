@@ -1,5 +1,6 @@
 import chapters from 'quran-json/dist/quran.json' with { type: 'json' };
 
+import { addTo } from './add-to';
 import type { Matches } from './matcher';
 import { plainSpelling } from './words';
 
@@ -13,14 +14,19 @@ function skeleton(plain: string): string {
   return plain.replace(/[^ب-غف-ه ]/g, '').replace(/(\S)\1/g, '$1');
 }
 
-function indexRuns(): Set<string> {
-  const runs = new Set<string>();
+/** Each run's first two words, and the ways in which the Quran goes on from them. */
+function indexRuns(): Map<string, string[][]> {
+  const runs = new Map<string, string[][]>();
+  function add(run: string[]) {
+    if (run.length < SHORTEST_VERSE_WORDS || run.join('').length < FEWEST_LETTERS) return;
+    addTo(runs, run.slice(0, 2).join(' '), run);
+  }
+
   for (const { verses } of chapters) {
     const verseWords = verses.map(({ text }) => skeleton(plainSpelling(text)).split(' ').filter(Boolean));
-    for (const verse of verseWords) if (verse.length < RUN_WORDS) runs.add(verse.join(' '));
+    for (const verse of verseWords) if (verse.length < RUN_WORDS) add(verse);
     const words = verseWords.flat();
-    for (let at = 0; at + RUN_WORDS <= words.length; at += 1)
-      runs.add(words.slice(at, at + RUN_WORDS).join(' '));
+    for (let at = 0; at + RUN_WORDS <= words.length; at += 1) add(words.slice(at, at + RUN_WORDS));
   }
   return runs;
 }
@@ -33,15 +39,11 @@ export function quotesQuran({ words, isExcused }: Matches): boolean {
     .map(({ plain }, position) => ({ letters: skeleton(plain), excused: isExcused(position) }))
     .filter(({ letters }) => letters);
 
-  return arabic.some((_, at) => {
-    let run = '';
-    let unexcused = 0;
-    for (const { letters, excused } of arabic.slice(at, at + RUN_WORDS)) {
-      run = run ? `${run} ${letters}` : letters;
-      if (!excused) unexcused += 1;
-      if (unexcused < SHORTEST_VERSE_WORDS || !RUNS.has(run)) continue;
-      if (run.replaceAll(' ', '').length >= FEWEST_LETTERS) return true;
-    }
-    return false;
-  });
+  return arabic.some(({ letters }, at) =>
+    RUNS.get(`${letters} ${arabic[at + 1]?.letters}`)?.some(
+      (run) =>
+        run.every((word, offset) => word === arabic[at + offset]?.letters) &&
+        arabic.slice(at, at + run.length).filter(({ excused }) => !excused).length >= SHORTEST_VERSE_WORDS,
+    ),
+  );
 }

@@ -36,8 +36,11 @@ export function unveil(text: string): string {
   return text.normalize('NFKC').replace(/\p{Default_Ignorable_Code_Point}|\u0640/gu, '');
 }
 
+/** Most words have nothing to fold. */
+const ALREADY_PLAIN = /^[a-z\u0627\u0628\u062a-\u063a\u0641-\u0648\u064a]*$/i;
+
 export function plainSpelling(word: string): string {
-  if (/^[a-z]*$/i.test(word)) return word.toLowerCase();
+  if (ALREADY_PLAIN.test(word)) return word.toLowerCase();
   return foldForSearch(word).replace(/[^ -~]/g, (letter) => LOOKALIKES.get(letter) ?? letter);
 }
 
