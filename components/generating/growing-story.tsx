@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CoverArch } from '@/components/cover/cover-arch';
 import { Appear } from '@/components/ui/appear';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { space } from '@/constants/layout';
 import { useTheme } from '@/lib/theme/theme';
 import type { Language } from '@shared/enums';
@@ -20,14 +21,16 @@ interface GrowingStoryProps {
 
 export function GrowingStory({ storyId, title, paragraphs, language, isWriting }: GrowingStoryProps) {
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   return (
     <View tabIndex={0} style={styles.story}>
-      <CoverArch storyId={storyId} width={130} breathing />
+      <CoverArch storyId={storyId} width={isCramped ? 76 : 130} breathing />
       {title ? (
         <Appear durationMs={FADE_MS}>
           <Text
             role="heading"
             variant="storyTitle"
+            size={isCramped ? 20 : undefined}
             color="primary"
             align="center"
             language={language}

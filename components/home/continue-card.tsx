@@ -7,6 +7,7 @@ import { LeftToRight } from '@/components/ui/left-to-right';
 import { ProgressBar } from '@/components/ui/progress';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useHasLargeText } from '@/components/ui/use-has-large-text';
 import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { radius, space } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -25,6 +26,7 @@ export function ContinueCard({ story, positionSec, fraction }: ContinueCardProps
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const isCramped = useIsCramped();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View
@@ -37,7 +39,7 @@ export function ContinueCard({ story, positionSec, fraction }: ContinueCardProps
           onPress={() => navigation.navigate('Player', { storyId: story.id })}
           style={[styles.row, styles.fill]}
         >
-          <CoverThumbnail storyId={story.id} size={isCramped ? 52 : 84} />
+          {!hasLargeText && <CoverThumbnail storyId={story.id} size={isCramped ? 52 : 84} />}
           <View style={styles.fill}>
             <Text variant="small" weight="bold" color="heroAccent">
               {t('continue.title')}

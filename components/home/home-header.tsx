@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useHasLargeText } from '@/components/ui/use-has-large-text';
 import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { useAccount } from '@/hooks/use-account';
@@ -15,11 +16,12 @@ export function HomeHeader() {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const isCramped = useIsCramped();
+  const hasLargeText = useHasLargeText();
   const account = useAccount().data;
 
   return (
     <View style={styles.header}>
-      <View style={styles.greeting}>
+      <View style={[styles.greeting, hasLargeText && styles.wholeRow]}>
         <Text variant="small" color="muted">
           {t('greeting')}
         </Text>
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
   },
   greeting: { flexGrow: 1, flexBasis: 150 },
+  wholeRow: { flexBasis: '100%' },
   credits: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import { useCardStyle } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useHasLargeText } from '@/components/ui/use-has-large-text';
 import { space } from '@/constants/layout';
 import { useOnline } from '@/hooks/use-online';
 import { useStartStory } from '@/hooks/use-start-story';
@@ -27,6 +28,7 @@ export function TonightCard({ library, isHero }: { library: StorySummary[]; isHe
   const { colors } = useTheme();
   const language = useLanguage();
   const card = useCardStyle();
+  const hasLargeText = useHasLargeText();
   const online = useOnline();
   const { review } = useStartStory();
   const tonight = useTonight(library);
@@ -39,7 +41,7 @@ export function TonightCard({ library, isHero }: { library: StorySummary[]; isHe
       onPress={() => review(tonight.choices)}
       style={[card, styles.card, isHero && { backgroundColor: colors.hero, borderColor: colors.hero }]}
     >
-      <CoverArch storyId={tonight.choices.valueIds.join()} width={isHero ? 68 : 48} />
+      {!hasLargeText && <CoverArch storyId={tonight.choices.valueIds.join()} width={isHero ? 68 : 48} />}
       <View style={styles.words}>
         <Text variant="small" weight="bold" color={ink.label}>
           {t('tonight.title')}

@@ -51,6 +51,7 @@ export function NightSounds() {
     <Screen
       header={<PlayerHeader title={t('nightSound.screenTitle')} />}
       footer={footer}
+      softEdge={false}
       contentStyle={styles.content}
     >
       <FadingCover seed={chosen} status={status} />

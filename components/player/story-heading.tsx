@@ -25,7 +25,7 @@ export function StoryHeading({ story }: { story: StorySummary }) {
         {story.title}
       </Text>
       <Text variant="small" color="muted" align="center">
-        {[...values, t(`voices.${story.voice}`)].join(' · ')}
+        {[...values, t(`voices.${story.voice}`)].join('\u00a0· ')}
       </Text>
     </View>
   );

@@ -62,7 +62,7 @@ export function StoryPlayer({ story }: { story: Story }) {
     </>
   );
   return (
-    <Screen header={header} footer={footer} contentStyle={styles.content}>
+    <Screen header={header} footer={footer} softEdge={false} contentStyle={styles.content}>
       <FadingCover seed={story.id} status={status} />
       <View>
         <StoryHeading story={story} />

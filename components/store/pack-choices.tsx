@@ -5,6 +5,7 @@ import { useCardStyle } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useHasLargeText } from '@/components/ui/use-has-large-text';
 import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { space } from '@/constants/layout';
 import type { Product } from '@/lib/billing';
@@ -36,12 +37,13 @@ function Pack({ productId, price, selected, onPress }: Product & { selected: boo
   const { t } = useTranslation('store');
   const count = packCredits[productId];
   const isCramped = useIsCramped();
+  const isOneLine = !useHasLargeText() && isCramped;
   return (
     <Touchable
       role="radio"
       aria-checked={selected}
       aria-label={t('packLabel', { count, price })}
-      style={[useCardStyle(selected), styles.pack, isCramped && styles.wholeRow]}
+      style={[useCardStyle(selected), styles.pack, isCramped && styles.wholeRow, isOneLine && styles.oneLine]}
       onPress={onPress}
     >
       <View style={styles.words}>
@@ -63,7 +65,8 @@ function Pack({ productId, price, selected, onPress }: Product & { selected: boo
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   pack: { flexBasis: '40%', flexGrow: 1, gap: space.xs, padding: space.md },
-  wholeRow: { flexBasis: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  wholeRow: { flexBasis: '100%' },
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   words: { flexGrow: 1 },
   priceRow: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   price: { flexGrow: 1 },

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useHasLargeText } from '@/components/ui/use-has-large-text';
 import { radius, space } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useOnline } from '@/hooks/use-online';
@@ -32,7 +33,7 @@ interface StoryRowProps {
 export function StoryRow({ story, detailed, isSliding, trailing }: StoryRowProps) {
   const { t } = useTranslation(['library', 'create']);
   const navigation = useAppNavigation();
-  const card = useCardStyle();
+  const hasLargeText = useHasLargeText();
   const { title, names, language } = useStoryTitle(story);
   const { status } = story;
   const open = () => navigation.navigate(status === 'ready' ? 'Player' : 'Generating', { storyId: story.id });
@@ -40,13 +41,7 @@ export function StoryRow({ story, detailed, isSliding, trailing }: StoryRowProps
   return (
     <View style={styles.row}>
       <Touchable onPress={isSliding ? undefined : open} style={styles.story}>
-        {status === 'failed' ? (
-          <View style={[card, styles.noCover]}>
-            <Icon name="nights-stay" color="muted" />
-          </View>
-        ) : (
-          <CoverThumbnail storyId={story.id} size={COVER} />
-        )}
+        {!hasLargeText && <Cover story={story} />}
         <View style={styles.words}>
           <Text weight="bold" language={language} align="start" numberOfLines={3}>
             {title}
@@ -64,6 +59,16 @@ export function StoryRow({ story, detailed, isSliding, trailing }: StoryRowProps
       {status === 'failed' && <RetryButton story={story} />}
       {status !== 'ready' && status !== 'failed' && <StageRing stage={status} />}
       {trailing}
+    </View>
+  );
+}
+
+function Cover({ story }: { story: StorySummary }) {
+  const card = useCardStyle();
+  if (story.status !== 'failed') return <CoverThumbnail storyId={story.id} size={COVER} />;
+  return (
+    <View style={[card, styles.noCover]}>
+      <Icon name="nights-stay" color="muted" />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
+import { useIsCramped } from './use-is-cramped';
 
 type Tone = 'info' | 'warning' | 'error';
 
@@ -34,6 +35,7 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps) {
   const { colors } = useTheme();
   const look = tones[tone];
   const isNews = tone !== 'info';
+  const isStacked = useIsCramped();
   useAnnouncement(isNews ? message : undefined);
   return (
     <View
@@ -42,10 +44,12 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps) {
       style={[styles.banner, { backgroundColor: colors[look.fill], borderColor: colors[look.edge] }]}
     >
       <Icon name={icon ?? look.icon} size={20} color={look.accent} />
-      <Text variant="small" color={look.ink} style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="text" {...action} style={styles.action} />}
+      <View style={[styles.fill, !isStacked && styles.row]}>
+        <Text variant="small" color={look.ink} style={[styles.message, !isStacked && styles.fill]}>
+          {message}
+        </Text>
+        {action && <Button variant="text" {...action} style={isStacked ? styles.under : styles.beside} />}
+      </View>
     </View>
   );
 }
@@ -59,6 +63,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  message: { flex: 1, paddingVertical: space.md },
-  action: { maxWidth: '40%' },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  message: { paddingVertical: space.md },
+  beside: { maxWidth: '40%' },
+  under: { alignSelf: 'flex-start', marginTop: -space.md, marginStart: -space.sm },
 });

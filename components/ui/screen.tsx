@@ -8,6 +8,7 @@ import { useDirection } from '@/lib/i18n/i18n';
 import { useTheme } from '@/lib/theme/theme';
 
 import { FormScroll } from './form-scroll';
+import { SoftEdge } from './soft-edge';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -16,6 +17,8 @@ interface ScreenProps {
   /** Turn it off around a list that scrolls by itself. */
   scroll?: boolean;
   padded?: boolean;
+  /** Turn it off where the content reaches down to the footer. */
+  softEdge?: boolean;
   /** The tab bar already keeps clear of the home bar. */
   inTabs?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -27,6 +30,7 @@ export function Screen({
   footer,
   scroll = true,
   padded = true,
+  softEdge = true,
   inTabs,
   contentStyle,
   children,
@@ -56,7 +60,12 @@ export function Screen({
         ) : (
           <View style={[styles.fill, content]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            {softEdge && <SoftEdge />}
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -61,5 +61,5 @@ export function drawScene(storyId: string, { sky, motif, moon } = coverDesign(st
 }
 
 /** The app's own picture: the village under the sky whose ground is the night palette's background. */
-export const signatureScene = () =>
-  drawScene('layluna', { sky: skies[0], motif: motifs[0], moon: { x: 63, y: 42, r: 8.5 } });
+export const signatureScene = (moon = { x: 63, y: 42, r: 8.5 }) =>
+  drawScene('layluna', { sky: skies[0], motif: motifs[0], moon });
