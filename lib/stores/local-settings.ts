@@ -12,7 +12,7 @@ interface LocalSettings extends PlaybackSettings {
 
 const defaults: LocalSettings = {
   textSize: 3,
-  nightMode: false,
+  nightMode: true,
   speed: 1,
   sleepMinutes: 0,
   nightSound: 'none',

@@ -54,7 +54,6 @@ test('readme', async ({ page, phone, backend, storyteller, parent }) => {
   await take();
 
   await press('reader:title');
-  await pick('reader:nightMode', 'switch');
   await page.getByText(story.paragraphs[0]).click();
   await page.getByText('Written by AI').scrollIntoViewIfNeeded();
   await take();

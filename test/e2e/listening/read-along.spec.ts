@@ -44,13 +44,14 @@ test('text size and night mode are kept for the next night', async ({ page, phon
     await expect(paragraphs[0]).toHaveCSS('font-size', `${fontSize}px`);
     await size.press('ArrowRight');
   }
+  await expect(paragraphs[0]).toHaveCSS('color', 'rgb(221, 191, 148)');
   await page.getByRole('switch', { name: 'Night mode' }).click();
 
   await phone.launch();
   await openStory(page, story);
   await button(page, 'Read along').click();
   await expect(paragraphs[0]).toHaveCSS('font-size', '28px');
-  await expect(paragraphs[0]).toHaveCSS('color', 'rgb(221, 191, 148)');
+  await expect(paragraphs[0]).toHaveCSS('color', 'rgb(27, 67, 50)');
 });
 
 test('under the story stand its values and a question for breakfast, and above it a flag', async ({

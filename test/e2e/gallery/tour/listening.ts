@@ -66,8 +66,9 @@ export async function reader({ page, phone, backend, parent, language, stop, ...
   await stop('report-sent', 'player:report.thanksMessage');
   await dismiss();
 
-  await pick('reader:nightMode', 'switch');
   await page.getByText(story.paragraphs[1]).click();
   await button('player:pause').waitFor();
-  await stop('night-mode');
+  await stop('following-the-voice');
+  await pick('reader:nightMode', 'switch');
+  await stop('night-mode-off');
 }
