@@ -41,6 +41,8 @@ const smallTargets = (page: Page) =>
     .evaluateAll(
       (controls: HTMLElement[], least) =>
         controls
+          // A list may have dropped a row since it was found.
+          .filter(({ isConnected }) => isConnected)
           .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < least)
           .map(
             (small) => `${small.ariaLabel ?? small.innerText}: ${small.offsetWidth}×${small.offsetHeight}`,

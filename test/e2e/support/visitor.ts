@@ -4,7 +4,7 @@ import { i18n } from '@/lib/i18n/i18n';
 import type { Language } from '@shared/enums';
 
 /** The whole of a text, whatever fills its blanks, and with or without direction marks around it. */
-export function wording(text: string) {
+function wording(text: string) {
   const parts = text.split(/\{\{.+?\}\}/).map((part) => part.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
   const marks = '[\u200e\u200f\u2066-\u2069]*';
   return new RegExp(`^${marks}${parts.join('.*').replace(/\s/g, '\\s')}${marks}$`);
