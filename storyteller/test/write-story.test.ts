@@ -105,6 +105,7 @@ describe('sentences', () => {
     [[' « Viens ! » dit-elle.', ' « Oui. »', ' Il rit.'], ' « Et'],
     [[' هل نذهب؟', ' قالت: «نعم. هيا.»', ' ثم نامت.'], ''],
     [['她说：“好。走吧！”', '月亮出来了。'], '然后'],
+    [[' Er nickte.'], ' „So ist es. „Ja, so ist es. Dann'],
     [[' चाँद निकला।', ' सब सो गए।'], ''],
   ])('are whole however the text arrives: %j', async (whole, tail) => {
     const text = whole.join('') + tail;

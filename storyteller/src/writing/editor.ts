@@ -14,7 +14,8 @@ const PROPER_NAME = /(?<=[\p{L},] )\p{Lu}\p{L}+/gu;
 const FAMILIAR =
   'mama mum mummy mom ummi baba dad daddy abu maman papa mamae papai quran coran alcorao ramadan eid maghrib muslim';
 const RUN_WORDS = 3;
-const MIN_FRESH_SHARE = 0.7;
+/** How much of a sentence must be new. A story of sentences below the lesser share fails the server's check as a loop. */
+const FRESH_SHARE = { liked: 0.7, allowed: 0.3 };
 
 const runsOf = (words: string[]) =>
   words.length < RUN_WORDS
@@ -38,11 +39,11 @@ export function createEditor(brief: StoryBrief, names: string[]) {
   const withoutNames = (text: string) => names.reduce((rest, name) => rest.replaceAll(name, ' '), text);
   const foldedWords = (text: string) => wordsOf(foldForSearch(withoutNames(text)));
 
-  function repeats(sentence: string) {
+  function repeats(sentence: string, share: number) {
     const words = foldedWords(sentence);
     const runs = runsOf(words);
     const fresh = new Set(runs.filter((run) => !toldRuns.has(run)));
-    return fresh.size < runs.length * MIN_FRESH_SHARE || new Set(words).size < words.length * MIN_FRESH_SHARE;
+    return fresh.size < runs.length * share || new Set(words).size < words.length * share;
   }
 
   function namesAStranger(text: string) {
@@ -59,11 +60,13 @@ export function createEditor(brief: StoryBrief, names: string[]) {
         /\p{L}/u.test(text) &&
         !UNSPEAKABLE.test(text) &&
         !foreignLetter.test(text) &&
+        !repeats(sentence, FRESH_SHARE.allowed) &&
         (!FAITH_WORD.test(text) || FAITH_WORD.test(withoutNames(request)))
       );
     },
     /** Waived when the model finds nothing better. */
-    likes: (sentence: string) => !repeats(sentence) && !namesAStranger(withoutNames(sentence)),
+    likes: (sentence: string) =>
+      !repeats(sentence, FRESH_SHARE.liked) && !namesAStranger(withoutNames(sentence)),
     remember(sentence: string) {
       for (const run of runsOf(foldedWords(sentence))) toldRuns.add(run);
     },

@@ -8,7 +8,9 @@ const MAX_SENTENCE_WORDS = 36;
 const SENTENCE_END = /[.!?…؟।]+(?: ?»|["”“’])?(?=\s+[^\s\p{Ll}»,،])|[。！？]+[”"]?(?=[^”"。！？])/gu;
 const FINISHED = /[.!?…؟।。！？](?: ?»|["”“’])?$/u;
 
-const closesItsQuotes = (text: string) => (text.match(/["“”„«»]/g) ?? []).length % 2 === 0;
+const QUOTATION = /["“„«] ?([^"“”„«»]*?) ?["“”»]/g;
+
+const closesItsQuotes = (text: string) => !/["“”„«»]/.test(text.replace(QUOTATION, ''));
 
 export const isFinished = (text: string) => FINISHED.test(text) && closesItsQuotes(text);
 
@@ -33,5 +35,5 @@ export async function* sentencesOf(pieces: AsyncIterable<string>): AsyncIterable
 
 /** Gives the text the language's own quotation marks. */
 export function typeset(text: string, [open, close]: Phrasebook['quotes']): string {
-  return text.replace(/["“„«] ?([^"“”„«»]*?) ?["“”»]/g, (_, speech: string) => open + speech + close).trim();
+  return text.replace(QUOTATION, (_, speech: string) => open + speech + close).trim();
 }
