@@ -13,7 +13,7 @@ import type { Language } from './enums';
 import { seededRandom } from './random';
 import { foldForSearch } from './text';
 
-export interface Category {
+interface Category {
   id: string;
   labels: Record<Language, string>;
 }

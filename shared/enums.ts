@@ -41,4 +41,3 @@ export const checkedFields = ['name', 'description', 'theme'] as const;
 export type CheckedField = (typeof checkedFields)[number];
 
 export const reportReasons = ['faith', 'frightening', 'unkind', 'language', 'narration', 'other'] as const;
-export type ReportReason = (typeof reportReasons)[number];

@@ -29,7 +29,7 @@ export interface Setting extends Episode {
 }
 
 /** One language's sample stories, as templates for `fillTemplate`. */
-export interface Storybook {
+interface Storybook {
   settings: Record<SettingId, Setting>;
   /** A further episode that suits every setting. */
   sequel: Episode;

@@ -14,7 +14,7 @@ export const fieldProblems = [
   'bad_code',
   'repeated',
 ] as const;
-export type FieldProblem = (typeof fieldProblems)[number];
+type FieldProblem = (typeof fieldProblems)[number];
 
 const problem = (error: FieldProblem) => ({ error, abort: true });
 

@@ -26,4 +26,3 @@ export const progressSchema = z.object({
 export type Progress = z.infer<typeof progressSchema>;
 
 export const latestProgressSchema = progressSchema.extend({ story: storySummarySchema });
-export type LatestProgress = z.infer<typeof latestProgressSchema>;

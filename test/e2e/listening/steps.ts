@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+import { button } from '../support/account-steps';
+
+export { button };
 
 /** The real audio elements that are playing. A story's is a blob; a night sound's has its name. */
 export const sounding = (page: Page) =>
