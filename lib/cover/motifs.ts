@@ -208,11 +208,11 @@ export const motifs = [
 ] as const;
 
 /** A night sound's cover is seeded by its name, and shows where it might be heard. */
-export const nightSoundMotifs: Partial<Record<string, (typeof motifs)[number]>> = {
-  rain: village,
-  ocean: lighthouse,
-  stream: oasis,
-  crickets: garden,
-  campfire: tent,
-  brown: lanterns,
-};
+export const nightSoundMotifs = new Map<string, (typeof motifs)[number]>([
+  ['rain', village],
+  ['ocean', lighthouse],
+  ['stream', oasis],
+  ['crickets', garden],
+  ['campfire', tent],
+  ['brown', lanterns],
+]);

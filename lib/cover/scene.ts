@@ -41,7 +41,7 @@ export function coverDesign(storyId: string) {
   const random = seededRandom(storyId);
   // The moon stays inside the arch, and above the tallest motif.
   const moon = { x: random.range(35, 65), y: random.range(32, 40), r: random.range(8, 9.5) };
-  return { sky: random.pick(skies), motif: nightSoundMotifs[storyId] ?? random.pick(motifs), moon };
+  return { sky: random.pick(skies), motif: nightSoundMotifs.get(storyId) ?? random.pick(motifs), moon };
 }
 
 export function drawScene(storyId: string, { sky, motif, moon } = coverDesign(storyId)): Scene {
