@@ -1,11 +1,12 @@
 import { getLocales } from 'expo-localization';
 
 import type { Account } from '@shared/contracts/account';
+import { directionOf } from '@shared/direction';
 import type { Language } from '@shared/enums';
 
 import { changeAccount } from './api/account';
 import { i18n } from './i18n/i18n';
-import { directionOf, matchLanguage } from './i18n/languages';
+import { matchLanguage } from './i18n/languages';
 import { accountQuery, cacheAccount } from './offline/queries';
 import { onFetched } from './offline/query-client';
 import { storedValue } from './offline/storage';

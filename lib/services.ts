@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Direction } from '@shared/direction';
+
 import type { Billing } from './billing';
 
 /** Keeps one secret across launches. Any call may reject, for one on a locked phone. */
@@ -29,8 +31,6 @@ export interface Sharing {
   /** Deletes the copies that were made for the share sheet. */
   clear(): Promise<void>;
 }
-
-export type Direction = 'ltr' | 'rtl';
 
 export interface LayoutDirection {
   /** On a phone, a change of direction restarts the app. */

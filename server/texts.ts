@@ -37,5 +37,3 @@ export const texts: Record<Language, typeof en> = {
   hi: { mail: hiMail, pages: hiPages, privacy: hiPrivacy },
   zh: { mail: zhMail, pages: zhPages, privacy: zhPrivacy },
 };
-
-export const directionOf = (language: Language) => (language === 'ar' ? 'rtl' : 'ltr');

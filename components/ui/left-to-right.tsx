@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { I18nManager, View, type ViewProps } from 'react-native';
 
 import { useDirection } from '@/lib/i18n/i18n';
-import type { Direction } from '@/lib/services';
+import type { Direction } from '@shared/direction';
 
 const Unmirrored = createContext(false);
 

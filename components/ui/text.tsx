@@ -10,9 +10,10 @@ import {
 } from '@/constants/typography';
 import { withDirection } from '@/lib/i18n/bidi';
 import { useLanguage } from '@/lib/i18n/i18n';
-import { directionOf, scriptOf, scriptOfName } from '@/lib/i18n/languages';
+import { scriptOf, scriptOfName } from '@/lib/i18n/languages';
 import { useFont } from '@/lib/theme/fonts';
 import { useTheme } from '@/lib/theme/theme';
+import { directionOf } from '@shared/direction';
 import type { Language } from '@shared/enums';
 
 import { useLayoutDirection } from './left-to-right';

@@ -2,7 +2,8 @@ import { reloadAppAsync } from 'expo';
 import { I18nManager } from 'react-native';
 
 import { storedValue } from '@/lib/offline/storage';
-import type { Direction, LayoutDirection } from '@/lib/services';
+import type { LayoutDirection } from '@/lib/services';
+import type { Direction } from '@shared/direction';
 
 /** A host that ignores `forceRTL`, as Expo Go does, would otherwise restart for ever. */
 const restartedFor = storedValue<Direction>('device', 'restarted-for');

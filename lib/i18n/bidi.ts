@@ -1,4 +1,4 @@
-import type { Direction } from '@/lib/services';
+import type { Direction } from '@shared/direction';
 
 const MARKS = { ltr: '\u200e', rtl: '\u200f' };
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;

@@ -1,7 +1,7 @@
+import { directionOf } from '@shared/direction';
 import type { Language } from '@shared/enums';
 
 import { fenced } from './bidi';
-import { directionOf } from './languages';
 
 /** Hermes has no Intl.ListFormat. */
 const listWords: Record<Language, { between: string; beforeLast: string }> = {

@@ -6,9 +6,10 @@ import { initReactI18next } from 'react-i18next';
 import { create } from 'zustand';
 
 import { locales } from '@/data/locales';
+import { directionOf } from '@shared/direction';
 import type { Language } from '@shared/enums';
 
-import { directionOf, matchLanguage } from './languages';
+import { matchLanguage } from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,5 +1,4 @@
 import type { Script } from '@/constants/typography';
-import type { Direction } from '@/lib/services';
 import { type Language, languages } from '@shared/enums';
 
 /** Each in its own words, so that a parent finds theirs whatever the interface shows. */
@@ -23,9 +22,6 @@ export function scriptOfName(text: string): Script | undefined {
   if (/^[\u0600-\u06ff][\u0600-\u06ff -]*$/.test(text)) return 'arabic';
   if (/^[\u0900-\u097f][\u0900-\u097f -]*$/.test(text)) return 'devanagari';
 }
-
-export const directionOf = (language: Language): Direction =>
-  scriptOf(language) === 'arabic' ? 'rtl' : 'ltr';
 
 /** The first of these BCP 47 tags that the app speaks, or English. */
 export function matchLanguage(tags: readonly string[]): Language {

@@ -1,9 +1,10 @@
 import Mustache from 'mustache';
 
+import { directionOf } from '@shared/direction';
 import type { Language } from '@shared/enums';
 import { MAILED_CODE_MINUTES } from '@shared/limits';
 
-import { directionOf, texts } from '../texts';
+import { texts } from '../texts';
 import type { Mail } from './mailer';
 
 const HTML = `<div lang="{{language}}" dir="{{direction}}" style="font: 16px/1.6 sans-serif">

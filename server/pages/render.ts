@@ -1,8 +1,9 @@
 import Mustache from 'mustache';
 
+import { directionOf } from '@shared/direction';
 import { languages, type Language } from '@shared/enums';
 
-import { directionOf, texts } from '../texts';
+import { texts } from '../texts';
 
 const STYLE = `
 :root { color-scheme: dark light; font: 1.0625rem/1.65 system-ui, sans-serif; }

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { directionOf, languageNames } from '@/lib/i18n/languages';
+import { languageNames } from '@/lib/i18n/languages';
+import { directionOf } from '@shared/direction';
 
 import { expect, test } from './support/fixtures';
 import { stepper } from './support/stepper';

@@ -1,7 +1,7 @@
+import { button } from '../support/account-steps';
 import { expect, test } from '../support/fixtures';
 import {
   addStoryAbout,
-  button,
   choose,
   expectSounding,
   keptFiles,

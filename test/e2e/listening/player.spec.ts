@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
+import { button } from '../support/account-steps';
 import { expect, test } from '../support/fixtures';
-import { button, choose, expectSounding, openStory, play } from './steps';
+import { choose, expectSounding, openStory, play } from './steps';
 
 test('acceptance 9: a story paused at 2:10 continues there on another phone', async ({
   page,

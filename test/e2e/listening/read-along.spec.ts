@@ -1,7 +1,8 @@
 import { breakfastQuestion } from '@shared/catalogue';
 
+import { button } from '../support/account-steps';
 import { expect, test } from '../support/fixtures';
-import { button, expectSounding, openStory } from './steps';
+import { expectSounding, openStory } from './steps';
 
 async function openReader({ page, launch }, parent, choices?) {
   const story = await parent.addStory(choices);

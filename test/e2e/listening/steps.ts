@@ -2,8 +2,6 @@ import { expect, type Page } from '@playwright/test';
 
 import { button } from '../support/account-steps';
 
-export { button };
-
 /** The real audio elements that are playing. A story's is a blob; a night sound's has its name. */
 export const sounding = (page: Page) =>
   page.locator('video').evaluateAll((elements: HTMLVideoElement[]) =>

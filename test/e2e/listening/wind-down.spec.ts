@@ -1,6 +1,6 @@
+import { button } from '../support/account-steps';
 import { expect, test } from '../support/fixtures';
 import {
-  button,
   choose,
   expectSounding,
   letTimePass,
