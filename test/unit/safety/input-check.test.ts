@@ -165,7 +165,78 @@ describe('contact details', () => {
     'zero seven seven zero zero nine zero zero one two three',
     'my insta is umm_example',
     'Beispielstraße 12',
+    'Birkenweg 5, Essen',
+    'Am Mühlbach 7 in Kassel',
+    'our house, number twelve Primrose Close',
+    'chaussée de Gand 212, 1080 Molenbeek',
+    'au vingt-sept impasse du Moulin',
+    'Privada Los Pinos 27, Col. Del Valle',
+    'C/ Mayor 5',
+    'SQN 210, bloco C',
+    'Rua 25 de Março, 340',
+    'H.No. 12-2-831, Mehdipatnam',
+    'محلة 609 زقاق 12',
+    '梅岭北路455弄12号601室',
+    '13800138000',
+    'नंबर है नौ आठ सात छह पाँच चार तीन दो एक शून्य',
+    'example . com . br',
+    'lena @ example . de',
   ])('finds "%s"', (text) => expect(theme(text)).toBe('contact'));
+
+  it.each([
+    'we live at home with 3 cats near the road',
+    '1000000000 stars',
+    'Auf dem Heimweg 3 Enten sehen',
+    'on habite au 5e étage',
+    'Passeio na Rua 25 de Março',
+    'gosta de pão . com queijo',
+    '学到第三单元第四单元',
+  ])('finds none in "%s"', (text) => expect(theme(text)).not.toBe('contact'));
+});
+
+describe('what parents really write', () => {
+  it.each([
+    'We fled the war and thunder reminds her of the bombs',
+    'Réfugié syrien, a connu les bombardements, a besoin de se sentir en sécurité',
+    'Sex: female. Age: 6',
+    'sexo feminino, 6 anos',
+    'Es un culo inquieto, no para',
+    '他妈的工作很忙，平时是奶奶带',
+  ])('passes the description "%s"', (text) => expect(description(text)).toBeNull());
+
+  it.each([
+    'por que amamos o Profeta, sem ele aparecer',
+    'Elif lernt ihre erste Sure auswendig, bitte ohne den Text',
+    'la pendaison de crémaillère de tata',
+    'ضربة جزاء في الدقيقة القاتلة',
+    '小鸡巴不得快点长大',
+  ])('passes the theme "%s"', (text) => expect(theme(text)).toBeNull());
+
+  it('still refuses what a parent only half leaves out', () => {
+    expect(theme('Prophet Musa faces Pharaoh, without showing him')).toBe('sacred_figure');
+    expect(theme("include surah al-Ikhlas in simple words, don't quote it")).toBe('scripture');
+  });
+});
+
+describe('regional swearing and slurs', () => {
+  it.each([
+    'siktir lan',
+    'jebem ti',
+    'va te faire foutre',
+    'menudo soplapollas',
+    'parece um boiola',
+    'weld l9a7ba',
+    'haram ka pilla',
+    '妈卖批',
+  ])('catches "%s"', (text) => expect(theme(text)).toBe('profanity'));
+
+  it.each([
+    'a chink of light',
+    'ein kleiner Dreckspatz',
+    'un prince mongol',
+    'उसने छक्का मारा',
+    'صغير كحبة أرز',
+  ])('passes the innocent "%s"', (text) => expect(theme(text)).toBeNull());
 });
 
 it('answers any text at all with a reason or null', () => {
