@@ -8,6 +8,7 @@ export interface Random {
   /** A whole number from `min` to `max`, both included. */
   int(min: number, max: number): number;
   pick<Item extends NonNullable<unknown>>(items: readonly Item[]): Item;
+  shuffle<Item>(items: readonly Item[]): Item[];
 }
 
 /** The same seed gives the same numbers on every phone and server. Not for secrets. */
@@ -26,5 +27,10 @@ export function seededRandom(seed: string): Random {
       if (item === undefined) throw new RangeError('There is nothing to pick from an empty list.');
       return item;
     },
+    shuffle: (items) =>
+      items
+        .map((item) => ({ item, order: next() }))
+        .sort((a, b) => a.order - b.order)
+        .map(({ item }) => item),
   };
 }

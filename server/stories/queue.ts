@@ -25,7 +25,7 @@ export async function enqueueStory(tx: Transaction, storyId: string): Promise<vo
 }
 
 /** Stopping takes no new story, and waits for the running ones. */
-export function startWorkers({ config, log, openPool }: Platform, jobs: Jobs) {
+export function startWorkers({ config, log, openPool, storyteller }: Platform, jobs: Jobs) {
   const pgPool = openPool(CONNECTIONS).$client;
   // The library's own messages quote errors, which quote names and stories.
   const logger = new Logger(() => (level, _message, details) => {
@@ -37,7 +37,7 @@ export function startWorkers({ config, log, openPool }: Platform, jobs: Jobs) {
     const runner = await run({
       pgPool,
       logger,
-      concurrency: config.storyWorkers,
+      concurrency: Math.min(config.storyWorkers, storyteller.storiesAtOnce ?? Infinity),
       noHandleSignals: true,
       parsedCronItems: [],
       taskList: { [TASK]: (payload) => jobs.run(payloadSchema.parse(payload).storyId) },

@@ -16,6 +16,8 @@ import { createWritingFirst } from './writing-first';
 
 /** Up to this length a passage may be a preview that a parent is waiting for, so it is never held back. */
 const PREVIEW_WORDS = 30;
+/** On fewer, two stories at once would both run out of writing time. */
+const THREADS_PER_STORY = 4;
 
 async function startWriter(settings: Settings, source: string) {
   const { threads, gpu, storiesAtOnce } = settings;
@@ -45,17 +47,18 @@ export default async function createStoryteller(environment = process.env): Prom
     throw error;
   });
   const writingFirst = createWritingFirst();
-  const sharesCores =
-    [...writers.values()].some(({ info }) => !info.onGpu) && settings.threads * 2 > availableParallelism();
+  const writesOnCpu = [...writers.values()].some(({ info }) => !info.onGpu);
+  const sharesCores = writesOnCpu && settings.threads * 2 > availableParallelism();
 
   return {
     voicesVersion: narrator.version,
+    storiesAtOnce: writesOnCpu ? Math.max(1, Math.floor(settings.threads / THREADS_PER_STORY)) : undefined,
     writeStory(brief, options) {
       const writer = writers.get(settings.writerFor(brief.language));
       if (!writer) throw new Error('This process writes no stories, because STORY_WORKERS is 0.');
       return writeStory(brief, {
         accepts: options.accepts,
-        takesRequests: writer.info.takesRequests,
+        isFast: writer.info.onGpu,
         random: seededRandom(randomUUID()),
         complete: (request) => writingFirst.write(writer.call(request, options.signal)),
       });

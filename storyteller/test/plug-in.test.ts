@@ -9,7 +9,7 @@ import { limits } from '@shared/limits';
 
 import previews from '../../data/voice-previews.json';
 import { wordsOf } from '../src/words';
-import { briefFor, collect } from './support/briefs';
+import { briefFor, child, collect } from './support/briefs';
 import { makeModelsFolder } from './support/models-folder';
 
 const { default: createStoryteller } = await import(new URL('../dist/index.js', import.meta.url).href);
@@ -38,7 +38,7 @@ const start = (settings = {}) =>
 
 beforeAll(async () => {
   folder = await makeModelsFolder();
-  storyteller = await start({ STORYTELLER_WRITER_DE: 'base.gguf' });
+  storyteller = await start();
 });
 
 afterAll(async () => {
@@ -48,17 +48,24 @@ afterAll(async () => {
 
 function expectStory([title, ...paragraphs]) {
   expect(title.kind).toBe('title');
-  const words = wordsOf(paragraphs.map(({ text }) => text).join(' ')).length;
+  const story = paragraphs.map(({ text }) => text).join(' ');
+  expect(story).not.toMatch(/[\d*😊猫]/u);
+  const words = wordsOf(story).length;
   expect(words).toBeGreaterThanOrEqual(limits.storyWords.min);
   expect(words).toBeLessThanOrEqual(limits.storyWords.max);
 }
 
 describe('writing with the real runtime', () => {
-  it('writes more stories at once than it has sequences, with chat and base models', async () => {
+  it('writes more stories at once than it has sequences, each speakable and long enough although the model would rather stop', async () => {
     const stories = ['en', 'en', 'es', 'de'].map((language) =>
       collect(storyteller.writeStory(briefFor({ language }), options())),
     );
     (await Promise.all(stories)).forEach(expectStory);
+  });
+
+  it('writes of a child whose name looks like grammar', async () => {
+    const brief = briefFor({ children: [child('مريم "x" | [\\')] });
+    expectStory(await collect(storyteller.writeStory(brief, options())));
   });
 
   it('stops with the abort’s reason, and keeps its process', async () => {
@@ -139,6 +146,16 @@ describe('starting', () => {
     await expect(start({ STORYTELLER_WRITER: 'damaged.gguf' })).rejects.toThrow(
       /damaged\.gguf could not start/,
     );
+  });
+
+  it('names a model that takes no requests', async () => {
+    await expect(start({ STORYTELLER_WRITER_DE: 'base.gguf' })).rejects.toThrow(
+      /base\.gguf.*no chat template/,
+    );
+  });
+
+  it('asks for one story at a time on a few cores', () => {
+    expect(storyteller.storiesAtOnce).toBe(1);
   });
 
   it('names a wrong setting', async () => {

@@ -6,6 +6,7 @@ export interface Arc {
 
 interface AgeBand {
   upTo: number;
+  words: number;
   style: string;
   /** How often the friend is a talking animal, and not a child. */
   animalShare: number;
@@ -63,6 +64,7 @@ const inward = [
 
 const oldest: AgeBand = {
   upTo: Infinity,
+  words: 820,
   style: 'Show inner thoughts and real friendship. No baby talk and no stated moral.',
   animalShare: 0,
   arcs: [...thoughtful, ...inward],
@@ -71,18 +73,21 @@ const oldest: AgeBand = {
 const younger: AgeBand[] = [
   {
     upTo: 3,
+    words: 530,
     style: 'Use tiny sentences and soft, playful sounds. A parent is always near.',
     animalShare: 1,
     arcs: tiny,
   },
   {
     upTo: 6,
+    words: 600,
     style: 'Use short, simple sentences and gentle humour.',
     animalShare: 0.85,
     arcs: [...tiny, ...playful],
   },
   {
     upTo: 10,
+    words: 730,
     style: 'Use lively, concrete words, and let the children find the answer.',
     animalShare: 0.4,
     arcs: [...playful, ...thoughtful],

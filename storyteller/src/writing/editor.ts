@@ -2,10 +2,8 @@ import type { StoryBrief } from '@shared/storyteller';
 import { foldForSearch } from '@shared/text';
 
 import { wordsOf } from '../words';
-import { phrasebooks } from './phrasebooks';
+import { isUninvited } from './uninvited';
 
-/** Digits, markup, emoji: anything but letters and the punctuation of prose. */
-const UNSPEAKABLE = /[^\p{L}\p{M}\s.,;:!?¡¿…'‘’"“”„«»\-–—،؛؟।。，、：；！？]/u;
 /** The name of Allah, alone or inside a phrase, and the greeting. */
 const FAITH_WORD = /llah|salam|الله|لله|عليكم|ल्लाह|सलाम|真主|安拉|色俩目/i;
 /** A capital in the middle of a sentence. */
@@ -13,6 +11,7 @@ const PROPER_NAME = /(?<=[\p{L},] )\p{Lu}\p{L}+/gu;
 /** Capitalised words that any family's story may hold, folded. */
 const FAMILIAR =
   'mama mum mummy mom ummi baba dad daddy abu maman papa mamae papai quran coran alcorao ramadan eid maghrib muslim';
+const BROKEN_START = /\. ?\p{Ll}/u;
 const RUN_WORDS = 3;
 /** How much of a sentence must be new. A story of sentences below the lesser share fails the server's check as a loop. */
 const FRESH_SHARE = { liked: 0.7, allowed: 0.3 };
@@ -24,7 +23,6 @@ const runsOf = (words: string[]) =>
 
 /** Judges the craft of each sentence against the story so far. Safety is the server's check. */
 export function createEditor(brief: StoryBrief, names: string[]) {
-  const { foreignLetter } = phrasebooks[brief.language];
   const toldRuns = new Set<string>();
   const given = [
     FAMILIAR,
@@ -32,8 +30,8 @@ export function createEditor(brief: StoryBrief, names: string[]) {
     brief.theme,
     brief.previousStory?.text,
     ...brief.children.map(({ description }) => description),
-  ];
-  const givenWords = new Set(wordsOf(foldForSearch(given.join(' '))));
+  ].join(' ');
+  const givenWords = new Set(wordsOf(foldForSearch(given)));
 
   /** A name may be in any script, and is no repetition. */
   const withoutNames = (text: string) => names.reduce((rest, name) => rest.replaceAll(name, ' '), text);
@@ -58,15 +56,16 @@ export function createEditor(brief: StoryBrief, names: string[]) {
       const text = withoutNames(sentence);
       return (
         /\p{L}/u.test(text) &&
-        !UNSPEAKABLE.test(text) &&
-        !foreignLetter.test(text) &&
+        !isUninvited(text, brief.language, given) &&
         !repeats(sentence, FRESH_SHARE.allowed) &&
         (!FAITH_WORD.test(text) || FAITH_WORD.test(withoutNames(request)))
       );
     },
     /** Waived when the model finds nothing better. */
-    likes: (sentence: string) =>
-      !repeats(sentence, FRESH_SHARE.liked) && !namesAStranger(withoutNames(sentence)),
+    likes: (sentence: string, before: string) =>
+      !BROKEN_START.test(before.slice(-1) + sentence) &&
+      !repeats(sentence, FRESH_SHARE.liked) &&
+      !namesAStranger(withoutNames(sentence)),
     remember(sentence: string) {
       for (const run of runsOf(foldedWords(sentence))) toldRuns.add(run);
     },

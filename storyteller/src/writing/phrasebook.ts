@@ -36,15 +36,14 @@ export interface Leads {
   bed: string[];
   /** The story's last sentences. */
   goodnight: string[];
-  /** Takes up a paragraph that stopped short. */
-  onward: string[];
 }
 
 export interface Phrasebook {
   /** The language, as the model is told it. */
   tongue: string;
-  /** Matches a letter that does not belong to the language. */
-  foreignLetter: RegExp;
+  /** All that its prose is written with, each as the inside of a character class. */
+  letters: string;
+  marks: string;
   quotes: [open: string, close: string];
   /** What stands between two sentences. */
   space: string;
@@ -58,7 +57,7 @@ export interface Phrasebook {
   leads(scene: Scene): Leads;
 }
 
-export const NOT_LATIN = /(?!\p{Script=Latin})\p{L}/u;
+export const LATIN_MARKS = `.,;:!?'’"“”-`;
 
 export const LATIN_FRIENDS = {
   boy: ['Sami', 'Karim', 'Nabil', 'Rami', 'Farid'],

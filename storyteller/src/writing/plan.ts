@@ -13,30 +13,37 @@ import { chooseSetting } from './setting';
 export interface Beat {
   ask: string;
   lead: string;
-  onward: string[];
   ending?: string;
 }
 
 export interface Plan {
   title: { ask: string; lead: string; plain: string[] };
   beats: Beat[];
+  /** The length that suits the youngest child. */
+  words: number;
   /** Everyone whom the story may name. */
   names: string[];
 }
 
-/** A first try and a better one, however few the children and values. */
-const MIN_DEEDS = 2;
+/** Beyond this many deeds, a goodbye would leave the other paragraphs too short. */
+const MAX_DEEDS_WITH_THANKS = 4;
 
-function deedAsk(child: BriefChild, value: BriefTopic | undefined, isFirstTurn: boolean) {
-  const known = value && findValue(value.id);
-  return [
-    `${quoted(child.name)} chooses to help${isFirstTurn ? '' : ' in a new way'}.`,
-    isFirstTurn && child.description && 'Let what is special about this child matter.',
-    value && `Show ${known?.labels.en ?? value.label} in action, without naming it.`,
-    known && `Adapt this to the story: a child ${known.behaviour}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+/** Told of "the friend", a small model writes just those words. A parent's quoted words stay as they are. */
+const nameTheFriend = (ask: string, name: string) =>
+  ask.replace(/"(?:[^"\\]|\\.)*"|the friend\b/gi, (found) => (found.startsWith('"') ? found : quoted(name)));
+
+function giftAsk({ name, description }: BriefChild, trouble: string) {
+  const way = description
+    ? `using what is special about ${quoted(name)}: ${quoted(description)}`
+    : 'with a small, practical idea';
+  return `Because ${trouble}, ${quoted(name)} chooses to help, ${way}.`;
+}
+
+function valueAsk({ name }: BriefChild, value: BriefTopic) {
+  const known = findValue(value.id);
+  return known
+    ? `Fit this into the same scene, with a line of dialogue and no moral: ${quoted(name)} ${known.behaviour}.`
+    : `${quoted(name)} shows ${quoted(value.label)} by a deed, without naming it.`;
 }
 
 function challengeAsk(who: string, challenge: BriefTopic) {
@@ -68,29 +75,31 @@ export function planStory(brief: StoryBrief, random: Random): Plan {
 
   function beat(kind: keyof Leads, ask: string, child = nextChild()): Beat {
     const leads = leadsFor(child);
-    const lead = random.pick(leads[kind].filter((text) => !used.has(text)));
+    const unused = leads[kind].filter((text) => !used.has(text));
+    const lead = random.pick(unused.length > 0 ? unused : leads[kind]);
     used.add(lead);
-    // Told of "the friend", a small model writes just those words.
-    return { ask: ask.replace(/the friend\b/gi, quoted(friend.name)), lead, onward: leads.onward };
+    return { ask: nameTheFriend(ask, friend.name), lead };
   }
 
-  const deeds = Array.from({ length: Math.max(children.length, values.length, MIN_DEEDS) }, (_, index) => {
-    const child = nextChild();
-    return beat(
-      index === 0 ? 'beginning' : 'deed',
-      deedAsk(child, values[index], index < children.length),
-      child,
-    );
-  });
+  const deeds = [
+    ...children.map((child, index) =>
+      beat(index === 0 ? 'beginning' : 'deed', giftAsk(child, arc.trouble), child),
+    ),
+    ...values.map((value) => {
+      const child = nextChild();
+      return beat('deed', valueAsk(child, value), child);
+    }),
+  ];
   const leads = leadsFor(random.pick(children));
   // Among siblings, nobody is made the example.
   const challenged = children.length === 1 ? quoted(nextChild().name) : 'The friend';
 
   return {
+    words: band.words,
     names: [...children, friend].map(({ name }) => name),
     title: {
       ask: openingRequest(brief, [
-        `The friend in it is ${quoted(friend.name)}. The small problem: ${arc.trouble}.`,
+        `Later a friend comes, ${quoted(friend.name)}, and ${arc.trouble}.`,
         band.style,
       ]),
       lead: random.pick(leads.title),
@@ -99,14 +108,14 @@ export function planStory(brief: StoryBrief, random: Random): Plan {
     beats: [
       beat(
         place ? 'opening' : 'openingAnywhere',
-        `Open somewhere safe${theme ? ' that suits the theme' : ''}, with a sound, a smell and ${image}. No problem yet.`,
+        `Set the scene${theme ? ` of the theme, ${quoted(theme)}` : ''}, with a sound, a smell and ${image}. No friend or problem yet.`,
       ),
       beat('greeting', 'The friend arrives and they enjoy something together.'),
       beat('trouble', `The small problem: ${arc.trouble}. Name a feeling. Do not solve it yet.`),
       ...deeds,
       ...(challenge ? [beat('challenge', challengeAsk(challenged, challenge))] : []),
       beat('outcome', `Thanks to what they did, ${arc.outcome}.`),
-      ...(deeds.length === MIN_DEEDS || !challenge
+      ...(deeds.length <= MAX_DEEDS_WITH_THANKS
         ? [beat('thanks', 'A quiet, happy goodbye to the friend.')]
         : []),
       beat('wonder', `Slow down. Evening comes, in soft, short sentences. Bring back ${image}.`),

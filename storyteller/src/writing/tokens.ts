@@ -1,31 +1,25 @@
 import {
   type ChatHistoryItem,
   type LlamaModel,
-  LlamaText,
   resolveChatWrapper,
-  SpecialToken,
   type Token,
   TokenBias,
 } from 'node-llama-cpp';
 
+import { wordsOf } from '../words';
 import { RULES } from './prompt';
 import type { Prompt } from './writer-service';
 
-/** None of these can be read aloud, and a line break would end the paragraph early. */
-const UNSPEAKABLE = ['\n\n', '\n\n\n', '**', ' *', ' **', ' #', ' (', ' [', ...'\n*#（0123456789'];
-/** Shorter tokens are mostly grammar, which has to repeat. */
-const CONTENT_WORD = /[\p{L}\p{M}]{4}|\p{Script=Arabic}{3}|\p{Script=Han}{2}/u;
+/** The start of a longer word. Short words are mostly grammar, and to hinder a word's later pieces misspells it. */
+const CONTENT_WORD = /^ ([\p{L}\p{M}]{4}|\p{Script=Arabic}{3})|\p{Script=Han}{2}/u;
 /** About four paragraphs. */
 const RECENT_TOKENS = 400;
 
-export const takesRequests = (model: LlamaModel) => Boolean(model.fileInfo.metadata.tokenizer.chat_template);
+const storyOf = ({ turns }: Prompt) => turns.map(({ answer }) => answer).join(' ');
 
 export function promptReader(model: LlamaModel): (prompt: Prompt) => Token[] {
-  if (!takesRequests(model)) {
-    // A base model takes no instructions, and shown its earlier paragraphs it only echoes them.
-    return ({ turns, example }) =>
-      LlamaText(new SpecialToken('BOS'), `${example}\n\n${turns.at(-1)?.answer}`).tokenize(model.tokenizer);
-  }
+  if (!model.fileInfo.metadata.tokenizer.chat_template)
+    throw new Error('it has no chat template. Choose an instruction-tuned model');
 
   const wrapper = resolveChatWrapper(model, {
     customWrapperSettings: { gemma4: { reasoning: false }, qwen: { thoughts: 'discourage' } },
@@ -43,21 +37,21 @@ export function promptReader(model: LlamaModel): (prompt: Prompt) => Token[] {
   };
 }
 
-export function banUnspeakable(model: LlamaModel): TokenBias {
-  const bias = new TokenBias(model.tokenizer);
-  for (const text of UNSPEAKABLE) {
-    const tokens = model.tokenize(text, false, 'trimLeadingSpace');
-    if (tokens.length === 1) bias.set(tokens, 'never');
-  }
-  return bias;
-}
+export const tokensPerWord = (model: LlamaModel, prompt: Prompt) =>
+  model.tokenize(storyOf(prompt)).length / wordsOf(storyOf(prompt)).length;
 
 /** What a repeat penalty should act on. A plain one would suppress the names and the grammar too. */
-export function wornTokens(model: LlamaModel, { turns, names }: Prompt): Token[] {
-  const story = turns.map(({ answer }) => answer).join(' ');
-  const nameTokens = new Set(names.flatMap((name) => model.tokenize(`${name} ${name}`)));
-  return model
-    .tokenize(story)
-    .slice(-RECENT_TOKENS)
-    .filter((token) => !nameTokens.has(token) && CONTENT_WORD.test(model.detokenize([token])));
+export function wornTokens(model: LlamaModel, prompt: Prompt): Token[] {
+  const nameTokens = new Set(prompt.names.flatMap((name) => model.tokenize(`${name} ${name}`)));
+  const tokens = model.tokenize(storyOf(prompt) + prompt.refused.join('')).slice(-RECENT_TOKENS);
+  return tokens.filter(
+    (token) => !nameTokens.has(token) && CONTENT_WORD.test(model.detokenize([token], false, tokens)),
+  );
 }
+
+/** Sampled afresh, a small model mostly says the same again. */
+export const banOpenings = (model: LlamaModel, refused: string[]) =>
+  new TokenBias(model.tokenizer).set(
+    refused.flatMap((text) => model.tokenize(text, false, 'trimLeadingSpace').slice(0, 1)),
+    'never',
+  );

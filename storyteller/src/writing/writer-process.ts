@@ -1,14 +1,22 @@
-import { getLlama, type LlamaContextSequence, LlamaLogLevel, type Token } from 'node-llama-cpp';
+import {
+  getLlama,
+  type LlamaContextSequence,
+  LlamaGrammarEvaluationState,
+  LlamaLogLevel,
+  type Token,
+} from 'node-llama-cpp';
 
 import { serve } from '../process/serve';
 import { createSequencePool } from './sequence-pool';
-import { banUnspeakable, promptReader, takesRequests, wornTokens } from './tokens';
+import { banOpenings, promptReader, tokensPerWord, wornTokens } from './tokens';
 import type { WriterService } from './writer-service';
 
-/** The longest brief and story together take about 3,000 tokens. */
-const CONTEXT_TOKENS = 4096;
+/** The longest brief and story together take about 3,500 of Gemma's tokens, and twice as many of some other models'. */
+const CONTEXT_TOKENS = 8192;
 /** Reading cannot be interrupted, so a prompt is read in slices of under a second each. */
 const READING_SLICE_TOKENS = 64;
+/** A longer run of words that the story already has is discouraged. */
+const REPEATABLE_WORDS = 2;
 
 /** Reads what the sequence has not seen yet, up to the last token, which writing starts from. */
 async function catchUp(sequence: LlamaContextSequence, prompt: Token[], signal?: AbortSignal) {
@@ -36,35 +44,41 @@ await serve<WriterService>(async ({ modelPath, threads, gpu, storiesAtOnce }) =>
     swaFullCache: true,
   });
   const toPrompt = promptReader(model);
-  const tokenBias = banUnspeakable(model);
 
   const sequences = Array.from({ length: storiesAtOnce }, () => context.getSequence());
-  const warmUp = toPrompt({ turns: [{ ask: 'Begin.', answer: 'Once' }], example: '', names: [] });
+  const warmUp = toPrompt({ turns: [{ ask: 'Begin.', answer: 'Once' }], names: [], refused: [] });
   for (const sequence of sequences) await catchUp(sequence, warmUp);
   const pool = createSequencePool(sequences);
 
   return {
-    info: { onGpu: llama.gpu !== false, takesRequests: takesRequests(model) },
-    async *answer({ seed, temperature, maxTokens, ...prompt }, signal) {
+    info: { onGpu: llama.gpu !== false },
+    async *answer({ grammar, seed, maxTokens, ...prompt }, signal) {
       const tokens = toPrompt(prompt);
       const { sequence, release } = await pool.lease(tokens);
       try {
         await catchUp(sequence, tokens, signal);
-        const end = tokens.length + maxTokens;
+        const start = tokens.length;
         const worn = wornTokens(model, prompt);
-        let sent = tokens.length;
+        let sent = start;
         for await (const token of sequence.evaluate(tokens.slice(-1), {
           seed,
-          temperature,
-          minP: 0.1,
-          tokenBias,
+          temperature: 0.7,
+          minP: 0.15,
+          grammarEvaluationState: new LlamaGrammarEvaluationState({
+            model,
+            grammar: await llama.createGrammar({ grammar }),
+          }),
+          tokenBias: () => banOpenings(model, tokens.length === start ? prompt.refused : []),
           repeatPenalty: {
             punishTokens: worn,
             maxPunishTokens: worn.length,
             penalty: 1,
             frequencyPenalty: 0.3,
           },
-          dryRepeatPenalty: { strength: 0.8, allowedLength: 3 },
+          dryRepeatPenalty: {
+            strength: 0.8,
+            allowedLength: Math.ceil(REPEATABLE_WORDS * tokensPerWord(model, prompt)),
+          },
         })) {
           tokens.push(token);
           const text = model.detokenize(tokens.slice(sent), false, tokens.slice(0, sent));
@@ -73,7 +87,7 @@ await serve<WriterService>(async ({ modelPath, threads, gpu, storiesAtOnce }) =>
             sent = tokens.length;
             yield text;
           }
-          if (tokens.length >= end || signal.aborted) break;
+          if (tokens.length >= start + maxTokens || signal.aborted) break;
         }
       } finally {
         release();

@@ -6,16 +6,16 @@ export interface Turn {
 export interface Prompt {
   /** The chat so far. The model carries on from the end of the last answer. */
   turns: Turn[];
-  /** Shown to a base model in place of the chat. */
-  example: string;
   /** Words that may come as often as they like. */
   names: string[];
+  /** What the model offered at this point before, and must not begin with again. */
+  refused: string[];
 }
 
 export interface WriterService {
   setup: { modelPath: string; threads: number; gpu: boolean; storiesAtOnce: number };
-  info: { onGpu: boolean; takesRequests: boolean };
-  request: Prompt & { seed: number; temperature: number; maxTokens: number };
+  info: { onGpu: boolean };
+  request: Prompt & { grammar: string; seed: number; maxTokens: number };
   /** A little more text. */
   piece: string;
 }

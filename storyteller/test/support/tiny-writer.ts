@@ -15,7 +15,7 @@ const whole = (value: number) => [u32(4), u32(value)];
 const text = (value: string) => [u32(8), string(value)];
 const list = (type: number, items: Buffer[]) => [u32(9), u32(type), u64(items.length), ...items];
 
-/** A Llama of one layer and random weights, in GGUF. It babbles in two-letter words and full stops. */
+/** A Llama of one layer and random weights, in GGUF. It babbles in two-letter words, full stops and a few unspeakable signs. */
 export function tinyWriter({ chat }: { chat: boolean }): Buffer {
   const controls = ['<unk>', '<s>', '</s>', '<|im_start|>', '<|im_end|>'];
   const bytes = Array.from(
@@ -25,7 +25,7 @@ export function tinyWriter({ chat }: { chat: boolean }): Buffer {
   const words = [...'bdfgklmnprstvz'].flatMap((consonant) =>
     [...'aeiou'].map((vowel) => `▁${consonant}${vowel}`),
   );
-  const spoken = [...words, ...words.slice(0, 10).map((word) => `${word}.▁Oh`)];
+  const spoken = [...words, '▁12', '▁**', '▁😊', '▁小猫', ...words.slice(0, 10).map((word) => `${word}.▁Oh`)];
   const tokens = [...controls, ...bytes, ...spoken];
   const kinds = tokens.map((token, id) =>
     id === 0 ? 2 : controls.includes(token) ? 3 : bytes.includes(token) ? 6 : 1,
@@ -37,10 +37,10 @@ export function tinyWriter({ chat }: { chat: boolean }): Buffer {
       first && at % WIDTH === 0 ? first(at / WIDTH) : random.range(-0.05, 0.05),
     );
   const ones = new Float32Array(WIDTH).fill(1);
-  // The first channel is a constant, through which the output favours words over raw bytes.
+  // The first channel is a constant, through which the output favours stopping, then words, over raw bytes.
   const tensors = Object.entries({
     token_embd: noise(tokens.length, () => 1),
-    output: noise(tokens.length, (id) => (kinds[id] === 1 ? 2 : -2)),
+    output: noise(tokens.length, (id) => (tokens[id] === '</s>' ? 3 : kinds[id] === 1 ? 2 : -2)),
     output_norm: ones,
     'blk.0.attn_norm': ones,
     'blk.0.ffn_norm': ones,

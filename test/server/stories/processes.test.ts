@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { afterEach, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
 import { createTestStoryteller } from '../../storyteller';
@@ -170,6 +172,19 @@ describe('a story that runs out of time', () => {
     await expect.poll(() => database.query('select from graphile_worker.jobs'), PATIENTLY).toEqual([]);
     expect(storyteller.calls.briefs).toEqual([]);
     expect(await ledgerOf(database, story.id)).toEqual([-1, 1]);
+  });
+
+  it('lets in the story that waited because the storyteller takes only one at once', async () => {
+    const storyteller = { ...createTestStoryteller(), storiesAtOnce: 1 };
+    storyteller.set({ hang: 'writing' }, 'Hamza');
+    const parent = await (await serverHere({ storyteller })).signUp();
+    const first = await startStory(parent, { name: 'Hamza' });
+    await (await openStream(parent, first.id)).until((event) => event.status === 'writing');
+    const second = storyEnded(parent, (await startStory(parent)).id);
+    expect(await Promise.race([second, setTimeout(1_500, 'waiting')])).toBe('waiting');
+
+    await runOutOfTime(first.id);
+    expect((await second).status).toBe('ready');
   });
 
   it.each([

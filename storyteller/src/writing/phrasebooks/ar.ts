@@ -2,7 +2,8 @@ import type { Phrasebook } from '../phrasebook';
 
 export const ar: Phrasebook = {
   tongue: 'simple Modern Standard Arabic, without vowel marks',
-  foreignLetter: /(?![\u0621-\u064a])\p{L}/u,
+  letters: '\u0621-\u0652',
+  marks: '.،؛؟:!"«»',
   quotes: ['«', '»'],
   space: ' ',
   places: [
@@ -87,13 +88,6 @@ export const ar: Phrasebook = {
     goodnight: [
       `${first.form('شكر/شكرت')} ${all.name} الله على هذا اليوم، ثم ${all.form('نام/نامت', 'ناموا/نمن', 'ناما/نامتا')} في هدوء.`,
       `وفي حفظ الله ورعايته، ${first.form('نام/نامت')} ${all.name} نوما هنيئا.`,
-    ],
-    onward: [
-      `ثم ${one.form('نظر/نظرت')} ${one.name} إلى`,
-      `${one.form('وابتسم/وابتسمت')} ${one.name} حين`,
-      `وبهدوء، ${one.form('أخذ/أخذت')} ${one.name}`,
-      `${one.form('وكان/وكانت')} ${one.name}`,
-      'وبعد لحظات،',
     ],
   }),
 };

@@ -1,8 +1,9 @@
-import { LATIN_FRIENDS, NOT_LATIN, type Phrasebook } from '../phrasebook';
+import { LATIN_FRIENDS, LATIN_MARKS, type Phrasebook } from '../phrasebook';
 
 export const de: Phrasebook = {
   tongue: 'German',
-  foreignLetter: NOT_LATIN,
+  letters: 'a-zA-ZÄÖÜäöüßé',
+  marks: `„${LATIN_MARKS}`,
   quotes: ['„', '“'],
   space: ' ',
   places: [
@@ -87,13 +88,6 @@ export const de: Phrasebook = {
     goodnight: [
       `${all.name} ${all.form('dankte', 'dankten')} Allah für diesen Tag und ${all.form('schlief', 'schliefen')} ruhig ein.`,
       `Allah hatte den Tag mit guten Dingen gefüllt. Gute Nacht, ${all.name}.`,
-    ],
-    onward: [
-      `Dann sah ${one.name}`,
-      `Behutsam nahm ${one.name}`,
-      `${one.name} nickte und`,
-      'Ringsum',
-      'Schon bald',
     ],
   }),
 };

@@ -1,8 +1,9 @@
-import { LATIN_FRIENDS, NOT_LATIN, type Phrasebook } from '../phrasebook';
+import { LATIN_FRIENDS, LATIN_MARKS, type Phrasebook } from '../phrasebook';
 
 export const en: Phrasebook = {
   tongue: 'English',
-  foreignLetter: NOT_LATIN,
+  letters: 'a-zA-Zé',
+  marks: LATIN_MARKS,
   quotes: ['“', '”'],
   space: ' ',
   places: [
@@ -93,14 +94,6 @@ export const en: Phrasebook = {
       `${all.name} thanked Allah for the day, and drifted gently off to sleep.`,
       `Safe in Allah’s loving care, ${all.name} fell fast asleep.`,
       `Allah had filled the day with good things. Good night, ${all.name}.`,
-    ],
-    onward: [
-      `Then ${one.name}`,
-      `Softly, ${one.name}`,
-      `${one.name} smiled and`,
-      'All around, the',
-      'Nearby, a',
-      'Soon the',
     ],
   }),
 };

@@ -1,8 +1,9 @@
-import { LATIN_FRIENDS, NOT_LATIN, type Phrasebook } from '../phrasebook';
+import { LATIN_FRIENDS, LATIN_MARKS, type Phrasebook } from '../phrasebook';
 
 export const es: Phrasebook = {
   tongue: 'Spanish',
-  foreignLetter: NOT_LATIN,
+  letters: 'a-zA-ZÁÉÍÓÚÑáéíóúüñ',
+  marks: `¡¿«»${LATIN_MARKS}`,
   quotes: ['«', '»'],
   space: ' ',
   places: [
@@ -84,13 +85,6 @@ export const es: Phrasebook = {
     goodnight: [
       `${all.name} ${all.form('dio', 'dieron')} gracias a Allah por aquel día y ${all.form('se quedó dormido/se quedó dormida', 'se quedaron dormidos/se quedaron dormidas')}.`,
       `Allah había llenado el día de cosas buenas. Buenas noches, ${all.name}.`,
-    ],
-    onward: [
-      `Luego ${one.name}`,
-      `Con suavidad, ${one.name}`,
-      `${one.name} sonrió y`,
-      'Alrededor, las',
-      'Muy pronto, el',
     ],
   }),
 };

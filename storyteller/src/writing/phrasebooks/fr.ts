@@ -1,8 +1,9 @@
-import { LATIN_FRIENDS, NOT_LATIN, type Phrasebook } from '../phrasebook';
+import { LATIN_FRIENDS, LATIN_MARKS, type Phrasebook } from '../phrasebook';
 
 export const fr: Phrasebook = {
   tongue: 'French',
-  foreignLetter: NOT_LATIN,
+  letters: 'a-zA-ZÀ-ÖØ-öø-ÿŒœ',
+  marks: `«»${LATIN_MARKS}`,
   quotes: ['« ', ' »'],
   space: ' ',
   places: [
@@ -84,13 +85,6 @@ export const fr: Phrasebook = {
     goodnight: [
       `${all.name} ${all.form('remercia', 'remercièrent')} Allah pour cette journée, puis ${all.form('s’endormit', 's’endormirent')} doucement.`,
       `Allah avait rempli ce jour de belles choses. Bonne nuit, ${all.name}.`,
-    ],
-    onward: [
-      `Puis ${one.name}`,
-      `Doucement, ${one.name}`,
-      `${one.name} sourit et`,
-      'Tout autour, les',
-      'Bientôt, le',
     ],
   }),
 };

@@ -2,7 +2,8 @@ import type { Phrasebook } from '../phrasebook';
 
 export const hi: Phrasebook = {
   tongue: 'Hindi in Devanagari, with the words of a Muslim household (अल्लाह, दुआ, अम्मी, अब्बू)',
-  foreignLetter: /(?!\p{Script=Devanagari})\p{L}/u,
+  letters: '\u0900-\u0963',
+  marks: '।,:!?"“”-',
   quotes: ['“', '”'],
   space: ' ',
   places: [
@@ -85,6 +86,5 @@ export const hi: Phrasebook = {
       `${all.name} ने इस दिन के लिए अल्लाह का शुक्र अदा किया, और मीठी नींद आ गई।`,
       `अल्लाह की हिफ़ाज़त में ${all.name} चैन से सो ${all.form('गया/गई', 'गए/गईं')}।`,
     ],
-    onward: [`फिर ${one.name} ने`, `${one.name} ने धीरे से`, `${one.name} को`, 'चारों तरफ़', 'पास ही एक'],
   }),
 };

@@ -1,8 +1,9 @@
-import { LATIN_FRIENDS, NOT_LATIN, type Phrasebook } from '../phrasebook';
+import { LATIN_FRIENDS, LATIN_MARKS, type Phrasebook } from '../phrasebook';
 
 export const pt: Phrasebook = {
   tongue: 'Brazilian Portuguese',
-  foreignLetter: NOT_LATIN,
+  letters: 'a-zA-ZÀ-ÖØ-öø-ÿ',
+  marks: LATIN_MARKS,
   quotes: ['“', '”'],
   space: ' ',
   places: [
@@ -84,13 +85,6 @@ export const pt: Phrasebook = {
     goodnight: [
       `${all.name} ${all.form('agradeceu', 'agradeceram')} a Allah por aquele dia e ${all.form('adormeceu', 'adormeceram')} de mansinho.`,
       `Allah tinha enchido o dia de coisas boas. Boa noite, ${all.name}.`,
-    ],
-    onward: [
-      `Depois, ${one.name}`,
-      `Com carinho, ${one.name}`,
-      `${one.name} sorriu e`,
-      'Ao redor, as',
-      'Logo o',
     ],
   }),
 };

@@ -2,7 +2,8 @@ import type { Phrasebook } from '../phrasebook';
 
 export const zh: Phrasebook = {
   tongue: 'Simplified Chinese (Allah is 真主)',
-  foreignLetter: /(?!\p{Script=Han})\p{L}/u,
+  letters: '\u4e00-\u9fff',
+  marks: '。，、：；！？“”',
   quotes: ['“', '”'],
   space: '',
   places: [
@@ -79,6 +80,5 @@ export const zh: Phrasebook = {
       `${all.name}感谢真主赐予这美好的一天，甜甜地睡着了。`,
       `在真主的爱护中，${all.name}安安稳稳地进入了梦乡。`,
     ],
-    onward: [`接着，${one.name}`, `${one.name}轻轻地`, `${one.name}笑着`, '不远处，', '不一会儿，'],
   }),
 };
