@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import stretch from '@audio/stretch-wsola';
 import { Tensor } from 'onnxruntime-node';
 import { z } from 'zod';
 
@@ -15,6 +16,10 @@ const SAMPLE_RATE = 24_000;
 const MAX_PHONEMES = 300;
 const STYLE_SIZE = 256;
 const BOUNDARY_TOKEN = 0;
+/** Any slower, the model fills the silence before a sentence with a stray syllable. Its speech is stretched instead. */
+const SLOWEST_SPEED = 0.95;
+/** In samples: grains of 40 ms, free to move by a period of the deepest voice. */
+const GRAINS = { frameSize: 960, hopSize: 480, delta: 180 };
 
 const tokenizerSchema = z.object({ model: z.object({ vocab: z.record(z.string(), z.number()) }) });
 
@@ -43,6 +48,7 @@ export async function loadKokoro(folder: string, hardware: Hardware): Promise<Sp
 
   return async function* speak({ text, language, casting }) {
     const british = casting.sources[0].startsWith('b');
+    const speed = Math.max(casting.speed, SLOWEST_SPEED);
     const tokenize = (breath: string) =>
       [...phonemise(breath, language, british)].flatMap((sign) => vocab[sign] ?? []);
 
@@ -52,9 +58,12 @@ export async function loadKokoro(folder: string, hardware: Hardware): Promise<Sp
       const { floats } = await infer(session, {
         input_ids: new Tensor('int64', [BOUNDARY_TOKEN, ...tokens, BOUNDARY_TOKEN], [1, tokens.length + 2]),
         style: await blend(casting, tokens.length),
-        speed: new Tensor('float32', [casting.speed], [1]),
+        speed: new Tensor('float32', [speed], [1]),
       });
-      yield { samples: floats, sampleRate: SAMPLE_RATE };
+      yield {
+        samples: stretch(floats, { ...GRAINS, factor: speed / casting.speed }),
+        sampleRate: SAMPLE_RATE,
+      };
     }
   };
 }
