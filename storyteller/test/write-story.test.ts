@@ -54,7 +54,6 @@ it('keeps near the shortest allowed length, however much the model says at a tim
 it.each([
   ['the server refuses', ' A wolf came by.', 'wolf'],
   ['brings in magic', ' The pebble was magical and warm.', 'magical'],
-  ['starts in the middle', ' said the little beaver.', 'said the little beaver'],
   ['speaks for Allah', ' Allah says that pears are best.', 'Allah says'],
   ['invents a relative', ' She ran to Uncle Bob.', 'Bob'],
 ])('writes again only the sentence that %s', async (_, bad, mark) => {
@@ -73,6 +72,13 @@ it('keeps a name in another script, and one that the theme gives', async () => {
     { brief },
   );
   expect(text).toContain('مريم was stroking Misty');
+});
+
+it('does not take a paragraph up again in the middle of a sentence', async () => {
+  const { text } = await write(({ turns, refused }) =>
+    turns.at(-1).answer.endsWith('.') && refused.length === 1 ? [' said the little beaver.'] : [sentence(14)],
+  );
+  expect(text).not.toContain('said the little beaver');
 });
 
 it('does not tell the same sentence twice', async () => {
