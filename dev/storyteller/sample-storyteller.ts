@@ -11,7 +11,7 @@ const PAUSE_BEFORE_PART_MS = 900;
 
 /** Tells prepared stories in robotic voices, with nothing to download. */
 export default async function createSampleStoryteller({ pauses = true } = {}): Promise<
-  Required<Storyteller>
+  Storyteller & Required<Pick<Storyteller, 'close'>>
 > {
   const speakers = createWorkerPool<Passage, Speech>(import.meta.url, 'speech-worker', {
     minThreads: 0,

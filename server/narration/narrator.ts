@@ -20,12 +20,12 @@ class SpeechTooShortError extends Error {}
 type Say = (passage: Passage, ending: Ending) => Promise<Buffer>;
 
 export interface Narrator {
-  /** Passages are spoken in turn, each while the one before is encoded. */
+  /** Passages are spoken in order, while earlier ones are encoded. */
   begin(signal: AbortSignal): Say;
   close(): Promise<void>;
 }
 
-export function createNarrator(storyteller: Pick<Storyteller, 'narrate'>): Narrator {
+export function createNarrator(storyteller: Pick<Storyteller, 'narrate' | 'passagesAtOnce'>): Narrator {
   const encoders = createWorkerPool<EncodeTask, EncodedSpeech>(import.meta.url, 'encoder-worker', {
     minThreads: 1,
     maxThreads: Math.ceil(availableParallelism() / 2),
@@ -43,10 +43,11 @@ export function createNarrator(storyteller: Pick<Storyteller, 'narrate'>): Narra
 
   return {
     begin(signal) {
-      let previous: Promise<unknown> = Promise.resolve();
+      const latest: Promise<unknown>[] = [];
       return async (passage, ending) => {
-        const speaking = previous.then(() => untilAborted(speak(passage, signal), signal));
-        previous = speaking;
+        const turn = latest.length >= (storyteller.passagesAtOnce ?? 1) ? latest.shift() : undefined;
+        const speaking = Promise.resolve(turn).then(() => untilAborted(speak(passage, signal), signal));
+        latest.push(speaking);
         const speech = await speaking;
         const { mp3, speechSec } = await encoders.run(
           { speech, ending },

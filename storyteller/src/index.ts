@@ -18,6 +18,10 @@ import { createWritingFirst } from './writing-first';
 const PREVIEW_WORDS = 30;
 /** On fewer, two stories at once would both run out of writing time. */
 const THREADS_PER_STORY = 4;
+/** Four sentences on a core each finish much sooner than one after another on four. Each narrator costs memory. */
+const MAX_NARRATORS = 4;
+/** Enough sentences to keep them all busy. */
+const PASSAGES_AT_ONCE = 3;
 
 async function startWriter(settings: Settings, source: string) {
   const { threads, gpu, storiesAtOnce } = settings;
@@ -34,12 +38,14 @@ export default async function createStoryteller(environment = process.env): Prom
   const settings = readSettings(environment);
   const writers = new Map<string, ModelProcess<WriterService>>();
   const closeWriters = () => Promise.all([...writers.values()].map((writer) => writer.close()));
+  const writesOnCpu = () => [...writers.values()].some(({ info }) => !info.onGpu);
 
   async function startModels() {
     // An API-only process speaks previews, and writes nothing.
     const sources = new Set(settings.storiesAtOnce > 0 ? languages.map(settings.writerFor) : []);
     for (const source of sources) writers.set(source, await startWriter(settings, source));
-    return startNarrator(settings, new URL('voice-process.js', import.meta.url));
+    const narrators = writesOnCpu() ? Math.min(settings.threads, MAX_NARRATORS) : 1;
+    return startNarrator(settings, new URL('voice-process.js', import.meta.url), narrators);
   }
 
   const narrator = await startModels().catch(async (error: unknown) => {
@@ -47,12 +53,12 @@ export default async function createStoryteller(environment = process.env): Prom
     throw error;
   });
   const writingFirst = createWritingFirst();
-  const writesOnCpu = [...writers.values()].some(({ info }) => !info.onGpu);
-  const sharesCores = writesOnCpu && settings.threads * 2 > availableParallelism();
+  const sharesCores = writesOnCpu() && settings.threads * 2 > availableParallelism();
 
   return {
     voicesVersion: narrator.version,
-    storiesAtOnce: writesOnCpu ? Math.max(1, Math.floor(settings.threads / THREADS_PER_STORY)) : undefined,
+    storiesAtOnce: writesOnCpu() ? Math.max(1, Math.floor(settings.threads / THREADS_PER_STORY)) : undefined,
+    passagesAtOnce: PASSAGES_AT_ONCE,
     writeStory(brief, options) {
       const writer = writers.get(settings.writerFor(brief.language));
       if (!writer) throw new Error('This process writes no stories, because STORY_WORKERS is 0.');

@@ -124,6 +124,18 @@ describe('narrating with the real runtime', () => {
     expect((await next).samples.length).toBeGreaterThan(0);
   });
 
+  it('says the same with several processes as with one', async () => {
+    const several = await start({ STORYTELLER_THREADS: '2' });
+    onTestFinished(() => several.close());
+    const long = passage({
+      text: `${'The moon rose slowly over the hills, '.repeat(6)}at last. ${previews.en}`,
+    });
+    const [one, other] = await Promise.all(
+      [storyteller, several].map((teller) => teller.narrate(long, options())),
+    );
+    expect(Buffer.from(other.samples.buffer).equals(Buffer.from(one.samples.buffer))).toBe(true);
+  });
+
   it('refuses audio far too short for its text', async () => {
     const clipped = await makeModelsFolder({ samplesPerPhoneme: 100 });
     onTestFinished(() => rm(clipped, { recursive: true }));

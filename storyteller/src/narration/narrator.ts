@@ -1,16 +1,14 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { Mutex } from 'async-mutex';
-import { raceSignal } from 'race-signal';
-
 import { languages } from '@shared/enums';
 import type { Passage, Speech } from '@shared/storyteller';
 
 import { hubFile } from '../model-files';
-import { startModelProcess } from '../process/model-process';
+import { startProcessPool } from '../process/process-pool';
 import type { Settings } from '../settings';
 import { wordsOf } from '../words';
+import { breathsOf } from './breaths';
 import { joinBreaths, trimSilence } from './join-breaths';
 import type { VoiceService } from './voice-service';
 import { castingFor, filesOf, modelFor, voiceModels } from './voice-table';
@@ -18,7 +16,7 @@ import { castingFor, filesOf, modelFor, voiceModels } from './voice-table';
 /** Over twice a bedtime pace. Speech that is shorter than this allows has lost words. */
 const MAX_WORDS_PER_SEC = 8;
 
-export async function startNarrator(settings: Settings, entry: URL) {
+export async function startNarrator(settings: Settings, entry: URL, processes: number) {
   const { modelsDir, threads, gpu } = settings;
   const models = [...new Set(languages.map((language) => modelFor(language, settings.voices)))];
   for (const model of models) {
@@ -27,24 +25,24 @@ export async function startNarrator(settings: Settings, entry: URL) {
     }
   }
 
-  const voices = await startModelProcess<VoiceService>({
+  const voices = await startProcessPool<VoiceService>(processes, {
     name: 'The narrator',
     entry,
-    setup: { modelsDir, models, threads, gpu },
+    setup: { modelsDir, models, threads: Math.floor(threads / processes), gpu },
     // A sentence cannot be interrupted, so stopping at once means ending the process.
     graceMs: 250,
   });
-  /** One passage at a time, so that ending the process never costs another story its narration. */
-  const turns = new Mutex();
 
-  async function speak({ text, language, voice, pace }: Passage, signal: AbortSignal): Promise<Speech> {
+  async function narrate({ text, language, voice, pace }: Passage, signal: AbortSignal): Promise<Speech> {
     const model = modelFor(language, settings.voices);
     const usual = castingFor(model, language, voice);
     const casting = { ...usual, speed: usual.speed * pace };
-    const breaths: Speech[] = [];
-    for await (const breath of voices.call({ model, text, language, casting }, signal)) {
-      breaths.push(trimSilence(breath));
-    }
+    const sentences = await Promise.all(
+      breathsOf(text, () => true).map((sentence) =>
+        voices.run({ model, text: sentence, language, casting }, signal),
+      ),
+    );
+    const breaths = sentences.flat().map(trimSilence);
 
     const seconds = breaths.reduce(
       (total, { samples, sampleRate }) => total + samples.length / sampleRate,
@@ -63,11 +61,7 @@ export async function startNarrator(settings: Settings, entry: URL) {
       .update(await readFile(entry))
       .digest('hex')
       .slice(0, 16),
-    narrate: (passage: Passage, signal: AbortSignal) =>
-      raceSignal(
-        turns.runExclusive(() => speak(passage, signal)),
-        signal,
-      ),
+    narrate,
     close: () => voices.close(),
   };
 }

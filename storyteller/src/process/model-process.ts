@@ -5,7 +5,7 @@ import { raceSignal } from 'race-signal';
 
 import type { Call, Order, Report, Service } from './protocol';
 
-interface Options<S extends Service> {
+export interface Options<S extends Service> {
   /** As in "The writer stopped". */
   name: string;
   entry: URL;

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { hum } from '../../storyteller/hum';
 import { makeStory, openStream, startStory, storyEnded } from '../../support/stories';
@@ -23,6 +23,27 @@ describe('narration', () => {
     expect((await parent.get(`/stories/${id}/audio`)).body.error.code).toBe('story_not_ready');
     storyteller.set({});
     expect((await storyEnded(parent, id)).status).toBe('ready');
+  });
+
+  it.each([
+    [undefined, 1],
+    [3, 3],
+  ])('asks a storyteller whose limit is %s for %i passages at once', async (limit, expected) => {
+    storyteller.passagesAtOnce = limit;
+    onTestFinished(() => delete storyteller.passagesAtOnce);
+    const waiting = [];
+    const narrate = vi.spyOn(storyteller, 'narrate');
+    narrate.mockImplementation(() => new Promise((resolve) => waiting.push(resolve)));
+    const { id } = await startStory(world.parent);
+    await (await openStream(world.parent, id)).until(({ status }) => status === 'narrating');
+    expect(waiting).toHaveLength(expected);
+
+    narrate.mockImplementation(async () => hum(8));
+    const [title, ...others] = waiting;
+    for (const finish of others) finish(hum(8));
+    title(hum(2));
+    const story = await storyEnded(world.parent, id);
+    expect(story.paragraphStartsSec[0]).toBeLessThan(5);
   });
 
   it('joins uneven passages at one level, with a rest before each paragraph’s start time', async () => {
