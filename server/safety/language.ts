@@ -1,5 +1,6 @@
 import type { Language } from '@shared/enums';
 
+import { addTo } from './add-to';
 import { vocabularies } from './vocabulary';
 import { plainSpelling, type Word } from './words';
 
@@ -41,7 +42,6 @@ export function likelyVocabularies(words: Word[], appLanguage?: Language): strin
   return likely.some((file) => ['fr', 'es', 'pt', 'de'].includes(file)) ? likely : [...likely, 'en'];
 }
 
-/** Names and phrases of faith belong to every language: leave them out of `words`. */
 export function isOtherLanguage(words: Word[], language: Language): boolean {
   const lettered = words.filter(({ plain }) => /\p{L}/u.test(plain));
   const foreign = lettered.filter(({ typed }) => !scripts[language].test(typed)).length;
@@ -53,4 +53,11 @@ export function isOtherLanguage(words: Word[], language: Language): boolean {
   // About two words in five are common ones, so next to none means a language that we do not know.
   if (lettered.length >= 25 && own < lettered.length / 12) return true;
   return counts.some(({ count }) => count >= own * 1.25 + ENOUGH_WORDS);
+}
+
+/** As a whole, or for a sentence. Names and phrases of faith belong to every language: leave them out of `words`. */
+export function leavesLanguage(words: Word[], language: Language): boolean {
+  const sentences = new Map<number, Word[]>();
+  for (const word of words) addTo(sentences, word.sentence, word);
+  return [words, ...sentences.values()].some((part) => isOtherLanguage(part, language));
 }

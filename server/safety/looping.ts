@@ -1,6 +1,6 @@
 import type { Language } from '@shared/enums';
 
-import type { Word } from './words';
+import { CHINESE_CHARACTERS_PER_WORD, type Word } from './words';
 
 /**
  * The share of a text that may lie in runs of words already said. Short runs catch a story that
@@ -11,7 +11,6 @@ const REPEATS = { story: { runWords: 3, share: 0.42 }, passage: { runWords: 6, s
 /** Longer than any refrain: a stretch like this, said twice, is a paragraph that came round again. */
 const LONGEST_REFRAIN_WORDS = 50;
 const FEWEST_WORDS = 24;
-const CHINESE_CHARACTERS_PER_WORD = 5 / 3;
 
 export function isLooping(words: Word[], language: Language, scope: keyof typeof REPEATS): boolean {
   const scale = language === 'zh' ? CHINESE_CHARACTERS_PER_WORD : 1;

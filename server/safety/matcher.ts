@@ -1,6 +1,7 @@
 import { addTo } from './add-to';
 import { createDictionary } from './dictionary';
 import { type Combination, type Grammar, listNamed, type Pattern, type Spelling } from './notation';
+import { perWord } from './per-word';
 import type { Word } from './words';
 
 /** The positions of a match's first and last word. */
@@ -11,6 +12,8 @@ export interface Span {
 
 export interface Matches {
   words: Word[];
+  /** The name of every list. */
+  lists: string[];
   /** Where a list's entries occur, excused words aside. */
   find(list: string): Span[];
   has(list: string): boolean;
@@ -23,7 +26,8 @@ export interface Matches {
 const REACH = { sentence: 24, passage: 70 };
 
 export function createMatcher(grammar: Grammar) {
-  const lookUp = createDictionary(grammar);
+  const lookUp = perWord(({ typed }: Word) => typed, createDictionary(grammar));
+  const lists = [...grammar.lists.keys()];
 
   return function match(words: Word[], applies: (spelling: Spelling) => boolean): Matches {
     const spans = new Map<Pattern, Span[]>();
@@ -51,19 +55,19 @@ export function createMatcher(grammar: Grammar) {
       addTo(spans, pattern, { first, last });
 
       for (const choice of pattern.choices) record(choice, first, last);
-      for (const { before, gap, whole } of pattern.phrases) {
-        if (!spans.has(before)) continue;
-        for (let end = first - 1; end >= first - 1 - gap && sameSentence(end, last); end -= 1) {
-          for (const start of endings[end]?.get(before) ?? []) record(whole, start, last);
+      if (!pattern.phrases) return;
+      for (let gap = 0; gap <= pattern.widestGap && sameSentence(first - 1 - gap, last); gap += 1) {
+        for (const [before, starts] of endings[first - 1 - gap] ?? []) {
+          for (const phrase of pattern.phrases.get(before) ?? []) {
+            if (phrase.gap >= gap) for (const start of starts) record(phrase.whole, start, last);
+          }
         }
       }
     }
 
-    const seen = new Map<string, Spelling[]>();
     words.forEach((word, position) => {
-      const spellings = seen.get(word.typed) ?? lookUp(word).filter(applies);
-      seen.set(word.typed, spellings);
-      for (const { pattern } of spellings) record(pattern, position, position);
+      for (const spelling of lookUp(word))
+        if (applies(spelling)) record(spelling.pattern, position, position);
     });
 
     /** For any span, where the pattern begins within reach of it. */
@@ -104,6 +108,7 @@ export function createMatcher(grammar: Grammar) {
     const find = (list: string) => occurrences(listNamed(grammar, list));
     return {
       words,
+      lists,
       find,
       has: (list) => find(list).length > 0,
       excuse: (harmless) => harmless.forEach(({ first, last }) => excused.fill(1, first, last + 1)),

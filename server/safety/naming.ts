@@ -76,11 +76,9 @@ export function findNames(names: string[], words: Word[]): Span[] {
 }
 
 /** A girl called Ayah is not a verse. A revered name still counts, since "Prophet Yusuf" is not the child. */
-export function excuseNames(names: string[], matches: Matches): void {
+export function excuseNames(names: Span[], matches: Matches): void {
   const revered = new Set(matches.find('reveredName').flatMap(({ first, last }) => [first, last]));
-  matches.excuse(
-    findNames(names, matches.words).filter(({ first, last }) => !revered.has(first) || !revered.has(last)),
-  );
+  matches.excuse(names.filter(({ first, last }) => !revered.has(first) || !revered.has(last)));
 }
 
 /** What a story may call the child: the whole name, or any word of it that names somebody. */

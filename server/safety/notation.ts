@@ -1,9 +1,12 @@
+import { addTo } from './add-to';
 import { isChinese, plainSpelling, settleApostrophes } from './words';
 
 /** A word, a choice or a phrase. It knows the larger patterns that finding it may complete. */
 export interface Pattern {
   choices: Pattern[];
-  phrases: { before: Pattern; gap: number; whole: Pattern }[];
+  /** Those that it ends, by what comes before it. */
+  phrases?: Map<Pattern, { gap: number; whole: Pattern }[]>;
+  widestGap: number;
   /** Those that it leads. */
   combinations: Combination[];
 }
@@ -35,7 +38,7 @@ type Origin = Omit<Spelling, 'pattern'>;
 const GAP_WORDS = 3;
 const GAP_CHARACTERS = 5;
 
-const newPattern = (): Pattern => ({ choices: [], phrases: [], combinations: [] });
+const newPattern = (): Pattern => ({ choices: [], widestGap: 0, combinations: [] });
 
 function anyOf(options: Pattern[]): Pattern {
   const [only] = options;
@@ -46,10 +49,11 @@ function anyOf(options: Pattern[]): Pattern {
 }
 
 function followedBy(before: Pattern, after: Pattern, gap = 0): Pattern {
-  const known = after.phrases.find((phrase) => phrase.before === before && phrase.gap === gap);
+  const known = after.phrases?.get(before)?.find((phrase) => phrase.gap === gap);
   if (known) return known.whole;
   const whole = newPattern();
-  after.phrases.push({ before, gap, whole });
+  addTo((after.phrases ??= new Map()), before, { gap, whole });
+  after.widestGap = Math.max(after.widestGap, gap);
   return whole;
 }
 

@@ -1,45 +1,49 @@
+import type { Language } from '@shared/enums';
 import { limits } from '@shared/limits';
 import type { StoryBrief } from '@shared/storyteller';
 
+import type { Kind } from './classifier';
 import { countWords } from './count-words';
-import { isOtherLanguage } from './language';
+import { isOtherLanguage, leavesLanguage } from './language';
 import { isLooping } from './looping';
 import { excuseNames, findNames, namesEveryChild } from './naming';
-import { type ContentFault, findContentFault } from './passage-content';
+import { findContentFault } from './passage-content';
 import { matchVocabulary } from './vocabulary';
 import { splitWords } from './words';
 
 export type OutputFault =
-  | ContentFault
-  | 'wrong_language'
-  | 'looping'
-  | 'too_short'
-  | 'too_long'
-  | 'missing_child'
-  | 'no_phrase_of_faith';
+  Kind | 'wrong_language' | 'looping' | 'too_short' | 'too_long' | 'missing_child' | 'no_phrase_of_faith';
 
-function readPassage(text: string, { language, children }: StoryBrief) {
+export function readPassage(text: string, { language, children }: StoryBrief) {
   const words = splitWords(text);
-  const names = children.map(({ name }) => name);
-  const matches = matchVocabulary(words, ({ file }) => file === language || file === 'common');
+  // A story in any language may give a phrase of faith in Arabic letters.
+  const matches = matchVocabulary(words, ({ file }) => [language, 'common', 'ar'].includes(file));
   const phrases = matches.find('everydayPhrase');
+  const names = findNames(
+    children.map(({ name }) => name),
+    words,
+  );
 
-  const borrowed = [...phrases, ...findNames(names, words)];
-  const borrowedWords = new Set(borrowed.flatMap(({ first, last }) => words.slice(first, last + 1)));
-  const ownWords = words.filter((word) => !borrowedWords.has(word));
+  const borrowed = new Set(
+    [...phrases, ...names, ...matches.find('honorific')].flatMap(({ first, last }) =>
+      words.slice(first, last + 1),
+    ),
+  );
+  const ownWords = words.filter((word) => !borrowed.has(word));
 
   matches.excuse([...phrases, ...matches.find('innocent')]);
   excuseNames(names, matches);
+  return { place: 'story' as const, matches, names, words, ownWords, phrases };
+}
 
-  let fault: OutputFault | null = findContentFault(matches);
-  if (isOtherLanguage(ownWords, language)) fault ??= 'wrong_language';
-  if (isLooping(words, language, 'passage')) fault ??= 'looping';
-  return { fault, words, ownWords, phrases };
+function faultOf(passage: ReturnType<typeof readPassage>, language: Language): OutputFault | null {
+  if (leavesLanguage(passage.ownWords, language)) return 'wrong_language';
+  return findContentFault(passage) ?? (isLooping(passage.words, language, 'passage') ? 'looping' : null);
 }
 
 /** Why a title or a paragraph must not reach a family, or null. */
 export function checkPassage(text: string, brief: StoryBrief): OutputFault | null {
-  return readPassage(text, brief).fault;
+  return faultOf(readPassage(text, brief), brief.language);
 }
 
 /** Every passage's rules, then those that only the whole story can meet. */
@@ -48,7 +52,8 @@ export function checkStory(
   brief: StoryBrief,
 ): OutputFault | null {
   const passages = paragraphs.map((paragraph) => readPassage(paragraph, brief));
-  const fault = checkPassage(title, brief) ?? passages.find((passage) => passage.fault)?.fault;
+  const fault =
+    checkPassage(title, brief) ?? passages.map((passage) => faultOf(passage, brief.language)).find(Boolean);
   if (fault) return fault;
 
   const { language, children } = brief;

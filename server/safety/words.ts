@@ -10,6 +10,8 @@ export interface Word {
   sentence: number;
 }
 
+export const CHINESE_CHARACTERS_PER_WORD = 5 / 3;
+
 const LOOKALIKES = new Map(
   Object.values(lookalikes)
     .flatMap((lines) => lines.join(' ').split(' '))

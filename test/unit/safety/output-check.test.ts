@@ -31,6 +31,9 @@ describe('a passage', () => {
     ['en', 'Yusuf was named after Prophet Yusuf, and he made his bedtime dua.'],
     ['de', 'Der Mond schien hell, und Yusuf stellte den Stab wieder auf.'],
     ['ar', 'قال يوسف: بِسْمِ اللهِ الرَّحْمَٰنِ الرَّحِيمِ، ثم قال: الحمد لله رب العالمين.'],
+    ['pt', 'A avó abriu a porta e disse: — السلام عليكم ورحمة الله وبركاته! Yusuf respondeu.'],
+    ['fr', 'Yusuf vit les parasols blancs de la mosquée du Prophète ﷺ.'],
+    ['ar', 'قال يوسف: «ما شاء الله، لا قوة إلا بالله».'],
     ['zh', 'Yusuf打开房门，看见他妈妈的笑脸。'],
   ])('passes when it is gentle: %s %s', (language, text) => expect(passage(language, text)).toBeNull());
 
@@ -44,6 +47,10 @@ describe('a passage', () => {
     ['sacred_figure', 'Then Prophet Yusuf walked into the garden.'],
     ['wrong_language', 'Le petit chat dormait dans le jardin, et la lune était très douce.'],
     ['wrong_language', 'كان القمر جميلا في تلك الليلة'],
+    [
+      'wrong_language',
+      'The lamb was in the field and it was glad to be there with all of the others. Il dormait dans le jardin avec sa maman.',
+    ],
     ['looping', 'And then the lamb went up the hill. '.repeat(6)],
   ])('fails for %s: %s', (fault, text) => expect(passage('en', text)).toBe(fault));
 });
