@@ -1,6 +1,6 @@
 import { briefFor, type Case } from '@/bench/safety/cases';
 import { addTo } from '@/server/safety/add-to';
-import { fragmentsOf, type Sentence, sentencesOf } from '@/server/safety/features';
+import { fragmentsOf, lengthOf, type Sentence, sentencesOf } from '@/server/safety/features';
 import { readInput } from '@/server/safety/input-check';
 import { readPassage } from '@/server/safety/output-check';
 import type { Language } from '@shared/enums';
@@ -63,8 +63,7 @@ export function examplesOf(cases: Case[]) {
       const rest = text.replace(MARKED, ' ');
       variants.push(exampleOf(read(labelled, marked), fault), exampleOf(read(labelled, rest), null));
     } else if (fault) {
-      const length = sentences.reduce((total, { words }) => total + words, 0);
-      if (length < SHORT_WORDS) shortFaults.push([labelled.language, whole]);
+      if (lengthOf(sentences) < SHORT_WORDS) shortFaults.push([labelled.language, whole]);
     } else if (sentences.length > 1) {
       addTo(gentle, labelled.language, whole);
       variants.push(...sentences.map((sentence) => exampleOf([sentence], null)));

@@ -5,7 +5,7 @@ export type Row = Int32Array;
 
 const ROUNDS = 12;
 /** Higher fits the examples more closely, and new text less well. */
-const COST = Number(process.env.CO ?? 0.008);
+const COST = 0.008;
 const SMOOTHING = 0.8;
 /** Even a feature that tells nothing alone may correct another. */
 const LEAST_TELLINGNESS = 0.1;

@@ -1,6 +1,6 @@
 import rows from '@/data/safety/weights.json';
 
-import { fragmentsOf, type Reading, sentencesOf } from './features';
+import { fragmentsOf, lengthOf, type Reading, sentencesOf } from './features';
 import { perWord } from './per-word';
 
 /** In the order of the columns of weights.json. */
@@ -41,9 +41,9 @@ const rowsOfWord = perWord(String, (word: string) => rowsOf(fragmentsOf(word)));
 function scoresOf(sentences: { rows: number[]; words: number }[]): number[] {
   const distinct = new Set<number>();
   for (const { rows } of sentences) for (const row of rows) distinct.add(row);
-  const length = sentences.reduce((total, { words }) => total + words, 0);
+  const doubt = DOUBT.perWord * Math.min(lengthOf(sentences), DOUBT.words);
   return kinds.map((_, column) => {
-    let score = -DOUBT.perWord * Math.min(length, DOUBT.words);
+    let score = -doubt;
     for (const row of distinct) score += weights[row * kinds.length + column] ?? 0;
     return score;
   });

@@ -19,6 +19,9 @@ export interface Sentence {
   words: number;
 }
 
+export const lengthOf = (sentences: Pick<Sentence, 'words'>[]) =>
+  sentences.reduce((total, { words }) => total + words, 0);
+
 const FRAGMENT_LENGTHS = [4, 5];
 const STEM_LENGTH = 5;
 /** Two lists make a pair when they match within this many words. */

@@ -22,10 +22,12 @@ function splitToFit(text: string, fits: Fits, [rest, ...lesserRests]: RegExp[]):
   return joinNeighbours(parts, (before, after) => fits(before + after));
 }
 
+export function splitSentences(text: string): string[] {
+  const isShort = (...pair: string[]) => pair.some(({ length }) => length < MIN_CHARACTERS);
+  return joinNeighbours(text.split(SENTENCE_END), isShort);
+}
+
 /** A passage in sentences, each split further until it fits the model. Joined, they are the passage again. */
 export function breathsOf(text: string, fits: Fits): string[] {
-  const isShort = (...pair: string[]) => pair.some(({ length }) => length < MIN_CHARACTERS);
-  return joinNeighbours(text.split(SENTENCE_END), isShort).flatMap((sentence) =>
-    splitToFit(sentence, fits, RESTS),
-  );
+  return splitSentences(text).flatMap((sentence) => splitToFit(sentence, fits, RESTS));
 }

@@ -8,7 +8,7 @@ import { hubFile } from '../model-files';
 import { startProcessPool } from '../process/process-pool';
 import type { Settings } from '../settings';
 import { wordsOf } from '../words';
-import { breathsOf } from './breaths';
+import { splitSentences } from './breaths';
 import { joinBreaths, trimSilence } from './join-breaths';
 import type { VoiceService } from './voice-service';
 import { castingFor, filesOf, modelFor, voiceModels } from './voice-table';
@@ -38,7 +38,7 @@ export async function startNarrator(settings: Settings, entry: URL, processes: n
     const usual = castingFor(model, language, voice);
     const casting = { ...usual, speed: usual.speed * pace };
     const sentences = await Promise.all(
-      breathsOf(text, () => true).map((sentence) =>
+      splitSentences(text).map((sentence) =>
         voices.run({ model, text: sentence, language, casting }, signal),
       ),
     );

@@ -1,6 +1,6 @@
-import { Semaphore } from 'async-mutex';
 import { raceSignal } from 'race-signal';
 
+import { createLender } from '../lending';
 import { type ModelProcess, type Options, startModelProcess } from './model-process';
 import type { Service } from './protocol';
 
@@ -15,18 +15,16 @@ export async function startProcessPool<S extends Service>(size: number, options:
     throw error;
   }
 
-  const idle = [...all];
-  const turns = new Semaphore(size);
+  const lend = createLender(all);
 
   async function runOnIdle(request: S['request'], signal: AbortSignal) {
-    const taken = idle.shift();
-    if (!taken) throw new Error(`${options.name} has no idle process.`);
+    const { item: taken, release } = await lend();
     try {
       const pieces: S['piece'][] = [];
       for await (const piece of taken.call(request, signal)) pieces.push(piece);
       return pieces;
     } finally {
-      idle.push(taken);
+      release();
     }
   }
 
@@ -35,10 +33,7 @@ export async function startProcessPool<S extends Service>(size: number, options:
     run(request: S['request'], shared: AbortSignal) {
       // A signal of its own, because Node warns of a leak when a dozen calls listen to one.
       const signal = AbortSignal.any([shared]);
-      return raceSignal(
-        turns.runExclusive(() => runOnIdle(request, signal)),
-        signal,
-      );
+      return raceSignal(runOnIdle(request, signal), signal);
     },
   };
 }

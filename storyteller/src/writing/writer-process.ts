@@ -6,8 +6,8 @@ import {
   type Token,
 } from 'node-llama-cpp';
 
+import { createLender } from '../lending';
 import { serve } from '../process/serve';
-import { createSequencePool } from './sequence-pool';
 import { banOpenings, promptReader, tokensPerWord, wornTokens } from './tokens';
 import type { WriterService } from './writer-service';
 
@@ -48,13 +48,16 @@ await serve<WriterService>(async ({ modelPath, threads, gpu, storiesAtOnce }) =>
   const sequences = Array.from({ length: storiesAtOnce }, () => context.getSequence());
   const warmUp = toPrompt({ turns: [{ ask: 'Begin.', answer: 'Once' }], names: [], refused: [] });
   for (const sequence of sequences) await catchUp(sequence, warmUp);
-  const pool = createSequencePool(sequences);
+  const lend = createLender(sequences);
 
   return {
     info: { onGpu: llama.gpu !== false },
     async *answer({ grammar, seed, maxTokens, ...prompt }, signal) {
       const tokens = toPrompt(prompt);
-      const { sequence, release } = await pool.lease(tokens);
+      // The sequence that has read most of the prompt, so that each story keeps to its own.
+      const { item: sequence, release } = await lend(
+        (idle) => idle.compareContextTokens(tokens).firstDifferentIndex,
+      );
       try {
         await catchUp(sequence, tokens, signal);
         const start = tokens.length;
