@@ -23,6 +23,8 @@ const COMMON_WORDS = Object.entries(vocabularies).map(([file, { commonWords }]) 
 
 /** Fewer words than this, such as a greeting, say nothing about the language. */
 const ENOUGH_WORDS = 3;
+/** Languages share many short words, so a lead of one common word is often chance. */
+const CLEAR_LEAD = 2;
 
 function countCommonWords(words: Word[]) {
   return COMMON_WORDS.map(({ file, known }) => ({
@@ -42,7 +44,7 @@ export function likelyVocabularies(words: Word[], appLanguage?: Language): strin
   return likely.some((file) => ['fr', 'es', 'pt', 'de'].includes(file)) ? likely : [...likely, 'en'];
 }
 
-export function isOtherLanguage(words: Word[], language: Language): boolean {
+function isOtherLanguage(words: Word[], language: Language): boolean {
   const lettered = words.filter(({ plain }) => /\p{L}/u.test(plain));
   const foreign = lettered.filter(({ typed }) => !scripts[language].test(typed)).length;
   if (foreign >= ENOUGH_WORDS && foreign > lettered.length / 3) return true;
@@ -52,7 +54,7 @@ export function isOtherLanguage(words: Word[], language: Language): boolean {
   const own = counts.find(({ file }) => file === language)?.count ?? 0;
   // About two words in five are common ones, so next to none means a language that we do not know.
   if (lettered.length >= 25 && own < lettered.length / 12) return true;
-  return counts.some(({ count }) => count >= own * 1.25 + ENOUGH_WORDS);
+  return counts.some(({ count }) => count >= own + CLEAR_LEAD);
 }
 
 /** As a whole, or for a sentence. Names and phrases of faith belong to every language: leave them out of `words`. */

@@ -53,6 +53,15 @@ describe('a passage', () => {
     ],
     ['looping', 'And then the lamb went up the hill. '.repeat(6)],
   ])('fails for %s: %s', (fault, text) => expect(passage('en', text)).toBe(fault));
+
+  it.each([
+    ['es', 'El castor llegó al jardín con una cesta. They laughed and played together.'],
+    ['fr', 'La couverture était chaude et douce. She was very sleepy.'],
+    ['de', 'Der Himmel war ruhig und klar. The stars began to glow.'],
+    ['pt', 'A lua apareceu devagar. El conejo volvió con su mamá.'],
+  ])('fails in %s for a short sentence or a close language: %s', (language, text) =>
+    expect(passage(language, text)).toBe('wrong_language'),
+  );
 });
 
 describe('Arabic Quran text', () => {
