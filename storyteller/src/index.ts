@@ -16,19 +16,17 @@ import { createWritingFirst } from './writing-first';
 
 /** Up to this length a passage may be a preview that a parent is waiting for, so it is never held back. */
 const PREVIEW_WORDS = 30;
-/** On fewer, two stories at once would both run out of writing time. */
-const THREADS_PER_STORY = 4;
 /** Four sentences on a core each finish much sooner than one after another on four. Each narrator costs memory. */
 const MAX_NARRATORS = 4;
 /** Enough sentences to keep them all busy. */
 const PASSAGES_AT_ONCE = 3;
 
 async function startWriter(settings: Settings, source: string) {
-  const { threads, gpu, storiesAtOnce } = settings;
+  const { threads, gpu, mostStories } = settings;
   return startModelProcess<WriterService>({
     name: `The writer ${source}`,
     entry: new URL('writer-process.js', import.meta.url),
-    setup: { modelPath: await writerFile(settings, source), threads, gpu, storiesAtOnce },
+    setup: { modelPath: await writerFile(settings, source), threads, gpu, mostStories },
     // It stops by itself within a token. Killing it would take other families' stories along.
     graceMs: 20_000,
   });
@@ -42,7 +40,7 @@ export default async function createStoryteller(environment = process.env): Prom
 
   async function startModels() {
     // An API-only process speaks previews, and writes nothing.
-    const sources = new Set(settings.storiesAtOnce > 0 ? languages.map(settings.writerFor) : []);
+    const sources = new Set(settings.mostStories > 0 ? languages.map(settings.writerFor) : []);
     for (const source of sources) writers.set(source, await startWriter(settings, source));
     const narrators = writesOnCpu() ? Math.min(settings.threads, MAX_NARRATORS) : 1;
     return startNarrator(settings, new URL('voice-process.js', import.meta.url), narrators);
@@ -57,7 +55,10 @@ export default async function createStoryteller(environment = process.env): Prom
 
   return {
     voicesVersion: narrator.version,
-    storiesAtOnce: writesOnCpu() ? Math.max(1, Math.floor(settings.threads / THREADS_PER_STORY)) : undefined,
+    storiesAtOnce: Math.min(
+      settings.mostStories,
+      ...[...writers.values()].map(({ info }) => info.storiesAtOnce),
+    ),
     passagesAtOnce: PASSAGES_AT_ONCE,
     writeStory(brief, options) {
       const writer = writers.get(settings.writerFor(brief.language));

@@ -41,6 +41,6 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
     voices: data.STORYTELLER_VOICES,
     gpu: data.STORYTELLER_GPU === 'auto',
     threads: data.STORYTELLER_THREADS,
-    storiesAtOnce: data.STORY_WORKERS,
+    mostStories: data.STORY_WORKERS,
   };
 }

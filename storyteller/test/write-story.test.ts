@@ -142,6 +142,12 @@ describe('the title', () => {
     expect(title).toContain('Maryam');
     expect(title).not.toContain('Paper Boat');
   });
+
+  it('is a plain one when the model runs on into the story', async () => {
+    const { title } = await write(fluent, { title: ' Paper Boat Once upon a time there was' });
+    expect(title).toContain('Maryam');
+    expect(title).not.toContain('Paper Boat');
+  });
 });
 
 describe('sentences', () => {

@@ -13,6 +13,6 @@ const literal = (text: string) =>
 export const proseGrammar = ({ letters, marks, space }: Script, names: string[]) =>
   `root ::= ([${letters}${space}${marks}] | ${names.map(literal).join(' | ')})* "\\x7f"`;
 
-/** A few words, or a few characters of Chinese. */
+/** It sets no length: a model that is denied a space runs its words together. */
 export const titleGrammar = ({ letters, space }: Script) =>
-  space ? `root ::= (" " [${letters}] [${letters}'’-]*){1,5}` : `root ::= [${letters}]{2,8}`;
+  space ? `root ::= (" " [${letters}] [${letters}'’-]*)+` : `root ::= [${letters}]+`;

@@ -36,7 +36,9 @@ const PARAGRAPH_WORDS = { min: 30, max: 100 };
 const NEAR_ENOUGH_WORDS = 6;
 /** Refusals in a row. A paragraph then ends early, or if it is too short for that, takes a duller sentence. */
 const REFUSALS = { fussy: 3, most: 12 };
-const MAX_TOKENS = { title: 24, paragraph: 200 };
+/** After its lead. A longer title is the model starting on the story. */
+const MAX_TITLE_WORDS = 5;
+const MAX_TOKENS = { title: 48, paragraph: 200 };
 /** Leaves one slow paragraph's worth of the server's 90 seconds. */
 const WRITING_MS = 72_000;
 const LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
@@ -70,9 +72,13 @@ export async function* writeStory(
     const refused: string[] = [];
     while (refused.length < REFUSALS.fussy) {
       let ending = '';
-      for await (const piece of carryOn('title', { ask, answer: lead }, refused)) ending += piece;
+      const isShort = () => wordsOf(ending).length <= MAX_TITLE_WORDS;
+      for await (const piece of carryOn('title', { ask, answer: lead }, refused)) {
+        ending += piece;
+        if (!isShort()) break;
+      }
       const title = lead + ending;
-      if (editor.allows(ending) && isNew(title) && accepts(title)) return title;
+      if (isShort() && editor.allows(ending) && isNew(title) && accepts(title)) return title;
       refused.push(ending);
     }
     return plain.find(isNew) ?? random.pick(plain);

@@ -13,6 +13,8 @@ import type { WriterService } from './writer-service';
 
 /** The longest brief and story together take about 3,500 of Gemma's tokens, and twice as many of some other models'. */
 const CONTEXT_TOKENS = 8192;
+/** On fewer, two stories at once would both run out of writing time. */
+const THREADS_PER_STORY = 4;
 /** Reading cannot be interrupted, so a prompt is read in slices of under a second each. */
 const READING_SLICE_TOKENS = 64;
 /** A longer run of words that the story already has is discouraged. */
@@ -28,13 +30,18 @@ async function catchUp(sequence: LlamaContextSequence, prompt: Token[], signal?:
   }
 }
 
-await serve<WriterService>(async ({ modelPath, threads, gpu, storiesAtOnce }) => {
+await serve<WriterService>(async ({ modelPath, threads, gpu, mostStories }) => {
   const llama = await getLlama({
     build: 'never',
     gpu: gpu && 'auto',
     maxThreads: threads,
     logLevel: LlamaLogLevel.error,
   });
+  const onGpu = llama.gpu !== false;
+  const storiesAtOnce = Math.min(
+    mostStories,
+    onGpu ? Infinity : Math.floor(threads / THREADS_PER_STORY) || 1,
+  );
   const model = await llama.loadModel({ modelPath });
   const context = await model.createContext({
     sequences: storiesAtOnce,
@@ -51,7 +58,7 @@ await serve<WriterService>(async ({ modelPath, threads, gpu, storiesAtOnce }) =>
   const lend = createLender(sequences);
 
   return {
-    info: { onGpu: llama.gpu !== false },
+    info: { onGpu, storiesAtOnce },
     async *answer({ grammar, seed, maxTokens, ...prompt }, signal) {
       const tokens = toPrompt(prompt);
       // The sequence that has read most of the prompt, so that each story keeps to its own.

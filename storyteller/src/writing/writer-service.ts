@@ -13,8 +13,8 @@ export interface Prompt {
 }
 
 export interface WriterService {
-  setup: { modelPath: string; threads: number; gpu: boolean; storiesAtOnce: number };
-  info: { onGpu: boolean };
+  setup: { modelPath: string; threads: number; gpu: boolean; mostStories: number };
+  info: { onGpu: boolean; storiesAtOnce: number };
   request: Prompt & { grammar: string; seed: number; maxTokens: number };
   /** A little more text. */
   piece: string;
