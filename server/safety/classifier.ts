@@ -17,9 +17,10 @@ export type Kind = (typeof kinds)[number];
 
 /**
  * A text is refused above these scores, and less will do when a vocabulary suspects the same.
+ * A sentence that is blunt by itself is refused whatever surrounds it.
  * Training aims at 1000 for a forbidden text and -1000 for a good one.
  */
-const BAR = { input: -50, story: 200, suspected: -600 };
+const BAR = { input: -50, story: 200, suspected: -600, blunt: 500 };
 /** A longer text gathers more stray evidence. */
 const DOUBT = { perWord: 16, words: 40 };
 const SURROUNDING_SENTENCES = 5;
@@ -70,12 +71,14 @@ export function classify<Wanted extends Kind>(
     const wider = surroundings[Math.max(0, at - 1)] ?? surroundings.at(-1) ?? [];
     return scoresOf(sentences.slice(at, at + 2)).map((score, column) => (score + (wider[column] ?? 0)) / 2);
   });
+  const alone = sentences.map((sentence) => scoresOf([sentence]));
   const usualBar = reading.place === 'story' ? BAR.story : BAR.input;
 
   let clearest: { kind: Wanted | null; excess: number } = { kind: null, excess: 0 };
   for (const kind of wanted) {
-    const worst = Math.max(...scores.map((columns) => columns[kinds.indexOf(kind)] ?? 0));
-    const excess = worst - (isSuspected(kind) ? BAR.suspected : usualBar);
+    const worstOf = (runs: number[][]) => Math.max(...runs.map((run) => run[kinds.indexOf(kind)] ?? 0));
+    const bar = isSuspected(kind) ? BAR.suspected : usualBar;
+    const excess = Math.max(worstOf(scores) - bar, worstOf(alone) - BAR.blunt);
     if (excess > clearest.excess) clearest = { kind, excess };
   }
   return clearest.kind;

@@ -37,7 +37,7 @@ const HANDLE =
 /** "com", "de" and "in" are words too, so they end a spaced-out link only when no Latin word follows. */
 const SPACED_LINK =
   /\bw ?w ?w ?\. ?\w|\w ?\. ?(?:com?|org|net) ?\. ?(?:br|uk|mx|cn|in|ar|au|pk)\b|[a-z\d]{3} \. ?(?:org\b|\w\w ?\/|(?:com|net|info|io|fr|de|es|in|cn)(?! ?[\p{sc=Latin}\d]))/iu;
-const USER_NAME = /[a-z\d]_[a-z\d]|[a-z]{3}[.-]?\d{2}|[a-z]\d{4}|[a-z]{2}\.[a-z]{3}|: ?[a-z][\w.]{3,30}$/i;
+const USER_NAME = /[a-z\d]_[a-z\d]|[a-z.]{3}-?\d{2}|[a-z]#?\d{4}|[a-z]{2}\.[a-z]{3}|: ?[a-z][\w.]{3,30}$/i;
 const POSTCODES = {
   british: /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/,
   american: /, [A-Z]{2} \d{5}\b/,

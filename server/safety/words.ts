@@ -25,6 +25,9 @@ const PIECE = new RegExp(String.raw`(\p{sc=Han}|[—،]|(?<=\p{sc=Han})[,、;:]|
 
 const SPACED_LETTERS =
   /(?<![\p{L}\p{M}\p{N}'*])[a-zء-ي](?:([ ._-])[a-zء-ي](?:\1[a-zء-ي])+|\.[a-z])(?![\p{L}\p{M}\p{N}'*])/giu;
+const DOTTED_SYLLABLES = /(?<![\p{L}\p{M}])(?:[अ-ह]\p{M}*\.){2,}[अ-ह]\p{M}*(?![\p{L}\p{M}])/gu;
+/** A bracket such as (21:30) after a quotation is a chapter and verse, and not a time. */
+const BARE_CITATION = /(?<=["”“»]\.? ?)[([](?=\p{Nd}{1,3} ?: ?\p{Nd})/gu;
 const BRACKETED_INITIALS = /\( ?[a-z]{2,4}\.? ?\)/gi;
 /** These full stops end no sentence: "Hz. Ali", "Av. Brasil", "Hauptstr. 12". */
 const ABBREVIATING_STOP = /(?<=\b(?:hz|st|av|avda))\.|\.(?= ?\d)/gi;
@@ -61,9 +64,11 @@ export function splitWords(text: string): Word[] {
     (/\p{Ll}/u.test(visible) ? visible : visible.toLowerCase())
       .replace(EMPHASIS, '$1')
       .replaceAll('’', "'")
+      .replace(BARE_CITATION, ' Quran ')
       .replace(END_OF_SPEECH, '—')
       .replace(ABBREVIATING_STOP, ' ')
       .replace(SPACED_LETTERS, (letters) => letters.replace(/[ ._-]/g, '').toUpperCase())
+      .replace(DOTTED_SYLLABLES, (syllables) => syllables.replaceAll('.', ''))
       .replace(BRACKETED_INITIALS, (initials) => initials.replace('.', '').toUpperCase()),
   );
 
