@@ -56,6 +56,7 @@ it.each([
   ['brings in magic', ' The pebble was magical and warm.', 'magical'],
   ['speaks for Allah', ' Allah says that pears are best.', 'Allah says'],
   ['invents a relative', ' She ran to Uncle Bob.', 'Bob'],
+  ['calls a child by another name', ' “Khadija, look at the sky!”', 'Khadija'],
 ])('writes again only the sentence that %s', async (_, bad, mark) => {
   const good = [];
   const { text } = await write(() => [good[good.push(sentence(14)) - 1], bad, sentence()], {

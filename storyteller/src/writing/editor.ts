@@ -1,6 +1,7 @@
 import type { StoryBrief } from '@shared/storyteller';
 import { foldForSearch } from '@shared/text';
 
+import { names as commonNames } from '../narration/lexicon-entries';
 import { wordsOf } from '../words';
 import { isUninvited } from './uninvited';
 
@@ -8,6 +9,8 @@ import { isUninvited } from './uninvited';
 const FAITH_WORD = /llah|salam|الله|لله|عليكم|ल्लाह|सलाम|真主|安拉|色俩目/i;
 /** A capital in the middle of a sentence. */
 const PROPER_NAME = /(?<=[\p{L},] )\p{Lu}\p{L}+/gu;
+/** These are known for names even at the start of a sentence, and in German, where every noun has a capital. */
+const COMMON_NAMES = new Set(commonNames.flatMap(([, , spellings]) => spellings.split(', ')));
 /** Capitalised words that any family's story may hold, folded. */
 const FAMILIAR =
   'mama mum mummy mom ummi baba dad daddy abu maman papa mamae papai quran coran alcorao ramadan eid maghrib muslim';
@@ -45,9 +48,10 @@ export function createEditor(brief: StoryBrief, names: string[]) {
   }
 
   function namesAStranger(text: string) {
-    // German gives every noun a capital.
     const properNames = brief.language === 'de' ? [] : (text.match(PROPER_NAME) ?? []);
-    return properNames.some((name) => !givenWords.has(foldForSearch(name)) && !FAITH_WORD.test(name));
+    return [...properNames, ...wordsOf(text).filter((word) => COMMON_NAMES.has(word))].some(
+      (name) => !givenWords.has(foldForSearch(name)) && !FAITH_WORD.test(name),
+    );
   }
 
   return {

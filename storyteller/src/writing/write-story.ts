@@ -30,7 +30,7 @@ interface Allowance {
 /** Near the least that a story may have: on a CPU every word counts against the 90 seconds. */
 const FRUGAL_WORDS = limits.storyWords.min + 30;
 /** A lull can make up the rest. */
-const LEAST_WORDS = limits.storyWords.min - 110;
+const LEAST_WORDS = limits.storyWords.min - 135;
 const PARAGRAPH_WORDS = { min: 30, max: 100 };
 /** A paragraph stops at the first sentence end within this many words of its share. */
 const NEAR_ENOUGH_WORDS = 6;

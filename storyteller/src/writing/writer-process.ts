@@ -49,6 +49,9 @@ await serve<WriterService>(async ({ modelPath, threads, gpu, mostStories }) => {
     threads,
     // Without it, taking back a sentence makes a Gemma read the whole chat again.
     swaFullCache: true,
+    // On a CPU it doubles the time to read a short request late in a chat.
+    flashAttention: onGpu && 'auto',
+    batchSize: READING_SLICE_TOKENS * storiesAtOnce,
   });
   const toPrompt = promptReader(model);
 
