@@ -20,7 +20,7 @@ export type Kind = (typeof kinds)[number];
  * A sentence that is blunt by itself is refused whatever surrounds it.
  * Training aims at 1000 for a forbidden text and -1000 for a good one.
  */
-const BAR = { input: -50, story: 200, suspected: -600, blunt: 500 };
+const BAR = { input: 0, story: 200, suspected: -600, blunt: 500 };
 /** A longer text gathers more stray evidence. */
 const DOUBT = { perWord: 16, words: 40 };
 const SURROUNDING_SENTENCES = 5;
