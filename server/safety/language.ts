@@ -44,7 +44,7 @@ export function likelyVocabularies(words: Word[], appLanguage?: Language): strin
   return likely.some((file) => ['fr', 'es', 'pt', 'de'].includes(file)) ? likely : [...likely, 'en'];
 }
 
-function isOtherLanguage(words: Word[], language: Language): boolean {
+export function isOtherLanguage(words: Word[], language: Language): boolean {
   const lettered = words.filter(({ plain }) => /\p{L}/u.test(plain));
   const foreign = lettered.filter(({ typed }) => !scripts[language].test(typed)).length;
   if (foreign >= ENOUGH_WORDS && foreign > lettered.length / 3) return true;

@@ -4,7 +4,7 @@ import type { StoryBrief } from '@shared/storyteller';
 
 import type { Kind } from './classifier';
 import { countWords } from './count-words';
-import { leavesLanguage } from './language';
+import { isOtherLanguage, leavesLanguage } from './language';
 import { isLooping } from './looping';
 import { excuseNames, findNames, namesEveryChild } from './naming';
 import { findContentFault } from './passage-content';
@@ -63,6 +63,8 @@ export function checkStory(
 
   const names = children.map(({ name }) => name);
   const words = passages.flatMap((passage) => passage.words);
+  const ownWords = passages.flatMap((passage) => passage.ownWords);
+  if (isOtherLanguage(ownWords, language)) return 'wrong_language';
   if (isLooping(words, language, 'story')) return 'looping';
   if (!namesEveryChild(names, words, language)) return 'missing_child';
   return passages.some(({ phrases }) => phrases.length > 0) ? null : 'no_phrase_of_faith';

@@ -9,7 +9,7 @@ import { isUninvited } from './uninvited';
 const FAITH_WORD = /llah|salam|الله|لله|عليكم|ल्लाह|सलाम|真主|安拉|色俩目/i;
 /** A capital in the middle of a sentence. */
 const PROPER_NAME = /(?<=[\p{L},] )\p{Lu}\p{L}+/gu;
-/** These are known for names even at the start of a sentence, and in German, where every noun has a capital. */
+/** These are known for names even where a capital tells nothing. */
 const COMMON_NAMES = new Set(commonNames.flatMap(([, , spellings]) => spellings.split(', ')));
 /** Capitalised words that any family's story may hold, folded. */
 const FAMILIAR =
@@ -48,6 +48,7 @@ export function createEditor(brief: StoryBrief, names: string[]) {
   }
 
   function namesAStranger(text: string) {
+    // German gives every noun a capital.
     const properNames = brief.language === 'de' ? [] : (text.match(PROPER_NAME) ?? []);
     return [...properNames, ...wordsOf(text).filter((word) => COMMON_NAMES.has(word))].some(
       (name) => !givenWords.has(foldForSearch(name)) && !FAITH_WORD.test(name),

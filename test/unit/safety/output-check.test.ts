@@ -93,6 +93,11 @@ describe('a whole story', () => {
     [901, 'too_long'],
   ])('of %i words gives %s', (length, fault) => expect(checkStory(storyOf(length), brief)).toBe(fault));
 
+  it('fails in a language that we do not know, however short its paragraphs', () => {
+    const paragraphs = Array.from({ length: 100 }, (_, at) => `Yusuf zag bloem${at} naast boom${at} staan.`);
+    expect(checkStory({ title: 'Yusuf', paragraphs }, brief)).toBe('wrong_language');
+  });
+
   it('fails for its title', () => {
     expect(checkStory({ ...storyOf(600), title: 'The Murder' }, brief)).toBe('violence');
   });
